@@ -1,11 +1,7 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines EBBA_API_URL, so a cached module is valid for one value only.
+  cacheVersion: `api:${process.env.EBBA_API_URL ?? ''}`,
+  resolver: { blockList: [/[/\\]server[/\\]\.(venv|mypy_cache)[/\\].*/] },
+});

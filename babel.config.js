@@ -1,0 +1,9 @@
+module.exports = {
+  // A runtime version lets Babel import its helpers instead of inlining them in every module.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: '^7.25.0' }]],
+  plugins: [
+    ['module-resolver', { alias: { '@': './src', '@test': './test' } }],
+    ['transform-inline-environment-variables', { include: ['EBBA_API_URL'] }],
+  ],
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

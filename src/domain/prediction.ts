@@ -1,0 +1,52 @@
+import { BASELINE_DAY_COUNT } from './dayNumber';
+import type { LocalDate } from './localDate';
+import type { DeviceType, Profile } from './profile';
+import { type DiaryWindow, getWindow, getWindowNumber } from './windows';
+
+export const BLEEDING_PROFILES = [
+  'P1_mostly_absent',
+  'P2_decreasing',
+  'P3_irregular_persistent',
+] as const;
+export type BleedingProfile = (typeof BLEEDING_PROFILES)[number];
+
+export const FORECAST_WINDOW_COUNT = 6;
+
+/** Bleeding-or-spotting days in one window: the median and the likely range. */
+export interface DayCountEstimate {
+  expectedDayCount: number;
+  lowerBound: number;
+  upperBound: number;
+}
+
+export interface Prediction {
+  placementDate: LocalDate;
+  deviceType: DeviceType;
+  /** ISO 8601 instant of the unlock request. */
+  requestedAt: string;
+  algorithmVersion: string;
+  bleedingProfile: BleedingProfile;
+  /** One estimate for each window of days 91 to 270. */
+  estimates: DayCountEstimate[];
+}
+
+export type ForecastWindow = DiaryWindow & DayCountEstimate;
+
+/** Returns `prediction` only while the placement date and device type that it was made for apply. */
+export function getActivePrediction(
+  prediction: Prediction | null,
+  profile: Profile | null,
+): Prediction | null {
+  const isActive =
+    prediction?.placementDate === profile?.placementDate &&
+    prediction?.deviceType === profile?.deviceType;
+  return isActive ? prediction : null;
+}
+
+export function listForecastWindows({ placementDate, estimates }: Prediction): ForecastWindow[] {
+  const firstWindowNumber = getWindowNumber(BASELINE_DAY_COUNT + 1);
+  return estimates.map((estimate, index) => ({
+    ...getWindow(placementDate, firstWindowNumber + index),
+    ...estimate,
+  }));
+}

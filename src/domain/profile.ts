@@ -1,0 +1,32 @@
+import { addMonths, type DateRange, type LocalDate } from './localDate';
+
+export const DEVICE_TYPES = ['supported_a', 'supported_b', 'supported_c', 'other'] as const;
+export type DeviceType = (typeof DEVICE_TYPES)[number];
+export type SupportedDeviceType = Exclude<DeviceType, 'other'>;
+
+export const NICKNAME_MAX_LENGTH = 20;
+const PLACEMENT_MAX_AGE_MONTHS = 5 * 12;
+
+export interface Profile {
+  nickname: string;
+  /** `null` until the device has been placed. */
+  placementDate: LocalDate | null;
+  deviceType: DeviceType;
+}
+
+export interface PlacedProfile extends Profile {
+  placementDate: LocalDate;
+}
+
+export function isPlaced(profile: Profile): profile is PlacedProfile {
+  return profile.placementDate !== null;
+}
+
+export function isSupportedDevice(deviceType: DeviceType): deviceType is SupportedDeviceType {
+  return deviceType !== 'other';
+}
+
+/** Returns the placement dates that can be entered on `today`. A stored date may be older. */
+export function getPlacementDateLimits(today: LocalDate): DateRange {
+  return { startDate: addMonths(today, -PLACEMENT_MAX_AGE_MONTHS), endDate: today };
+}

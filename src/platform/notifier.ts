@@ -1,0 +1,3 @@
+export interface Notifier {
+  cancelAllNotifications(): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export interface VideoViewProps {
+  html: string;
+}
