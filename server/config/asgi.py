@@ -1,0 +1,13 @@
+import os
+
+from channels.routing import ProtocolTypeRouter
+from django.core.asgi import get_asgi_application
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
+
+# Loads the app registry, which the imports below require.
+django_application = get_asgi_application()
+
+from core.body_limit import BodyLimitMiddleware  # noqa: E402
+
+application = ProtocolTypeRouter({"http": BodyLimitMiddleware(django_application)})
