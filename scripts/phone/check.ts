@@ -1,4 +1,6 @@
 /** Checks the parts of a release that need neither the Android SDK nor Xcode. */
+import assert from 'node:assert/strict';
+
 import { findNativeLibraries, listAutolinkedLibraries } from './autolinking';
 import { buildReleaseBundle, type Platform, PLATFORMS } from './releaseBundle';
 
@@ -16,6 +18,8 @@ function assertEmpty(items: string[], message: string): void {
 
 async function checkPlatform(platform: Platform): Promise<void> {
   const { sourcePaths, bytecodeSize } = await buildReleaseBundle(platform);
+  // The checks below match path prefixes, and would pass for paths in any other format.
+  assert(sourcePaths.includes('index.js'), `The ${platform} source map does not list index.js`);
   assertEmpty(
     sourcePaths.filter(isDevelopmentSource),
     `The ${platform} release bundle contains development code`,

@@ -39,7 +39,6 @@ export async function buildReleaseBundle(platform: Platform): Promise<ReleaseBun
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
-      `--sourcemap-sources-root=${PROJECT_DIRECTORY}`,
       `--assets-dest=${outputDirectory}`,
     ],
     { EBBA_API_URL: API_URL },
@@ -53,7 +52,9 @@ export async function buildReleaseBundle(platform: Platform): Promise<ReleaseBun
 
 async function readSourcePaths(sourceMapPath: string): Promise<string[]> {
   const { sources } = JSON.parse(await readFile(sourceMapPath, 'utf8')) as { sources: string[] };
-  return sources.map((source) => source.replaceAll(path.sep, '/'));
+  return sources.map((source) =>
+    path.relative(PROJECT_DIRECTORY, source).replaceAll(path.sep, '/'),
+  );
 }
 
 async function compileBytecode(bundlePath: string): Promise<ReleaseBundle['bytecodeSize']> {
