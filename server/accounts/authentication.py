@@ -7,17 +7,17 @@ from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.tokens import Token
 
 from accounts.models import User
-from accounts.sessions import filter_sessions
+from accounts.sessions import find_session_user
 
 
 class DeviceSessionAuthentication(JWTAuthentication):
     """Accepts an access token only while its device session exists."""
 
     def get_user(self, validated_token: Token) -> User:  # type: ignore[override]
-        session = filter_sessions(validated_token).select_related("user").first()
-        if session is None:
+        user = find_session_user(validated_token)
+        if user is None:
             raise AuthenticationFailed("The session has been revoked.")
-        return session.user
+        return user
 
 
 class DeviceSessionScheme(SimpleJWTScheme):  # type: ignore[no-untyped-call]

@@ -1,4 +1,5 @@
 import uuid
+from datetime import date
 from typing import ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
@@ -11,6 +12,7 @@ from django.db.models import F, Q
 from core.choices import Country, DeviceType
 
 ACCESS_CODE_LENGTH = 8
+PASSWORD_MAX_LENGTH = 256
 
 
 def normalize_email(email: str) -> str:
@@ -112,6 +114,9 @@ class UserProfile(models.Model):
 
     def __str__(self) -> str:
         return f"App account {self.pk}"
+
+    def has_placement(self, placement_date: date, device_type: str) -> bool:
+        return (self.placement_date, self.device_type) == (placement_date, device_type)
 
 
 class DeviceSession(models.Model):

@@ -1,5 +1,6 @@
 """Issues, refreshes and revokes the token pairs of device sessions."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -40,7 +41,9 @@ def refresh_session(*, refresh: str) -> SessionTokens:
 
 
 def revoke_session(*, refresh: str) -> None:
-    filter_sessions(decode_refresh_token(refresh)).delete()
+    """Delete the session of `refresh`. An invalid token grants no access, so it is no error."""
+    with suppress(InvalidSessionError):
+        filter_sessions(decode_refresh_token(refresh)).delete()
 
 
 def revoke_all_sessions(*, user: User) -> None:
@@ -49,6 +52,11 @@ def revoke_all_sessions(*, user: User) -> None:
 
 def delete_expired_sessions() -> None:
     DeviceSession.objects.filter(refreshed_at__lt=timezone.now() - RefreshToken.lifetime).delete()
+
+
+def find_session_user(token: Token) -> User | None:
+    session = filter_sessions(token).select_related("user").first()
+    return session.user if session else None
 
 
 def filter_sessions(token: Token) -> QuerySet[DeviceSession]:

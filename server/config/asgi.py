@@ -1,6 +1,7 @@
 import os
 
-from channels.routing import ProtocolTypeRouter
+from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.security.websocket import AllowedHostsOriginValidator
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
@@ -9,5 +10,11 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 django_application = get_asgi_application()
 
 from core.body_limit import BodyLimitMiddleware  # noqa: E402
+from predictions.urls import websocket_urlpatterns  # noqa: E402
 
-application = ProtocolTypeRouter({"http": BodyLimitMiddleware(django_application)})
+application = ProtocolTypeRouter(
+    {
+        "http": BodyLimitMiddleware(django_application),
+        "websocket": AllowedHostsOriginValidator(URLRouter(websocket_urlpatterns)),
+    }
+)

@@ -6,7 +6,12 @@ from core.views import HealthView
 urlpatterns = [
     path("admin/", admin.site.urls),
     path("health", HealthView.as_view()),
+    path("", include("accounts.urls")),
     path("", include("content.urls")),
+    path("", include("diary.urls")),
+    path("", include("predictions.urls")),
+    path("", include("privacy.urls")),
+    path("", include("study.urls")),
 ]
 
 handler400 = "core.views.handle_bad_request"

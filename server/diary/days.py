@@ -18,8 +18,16 @@ class DayRange:
     first_day: int
     last_day: int
 
+    def __str__(self) -> str:
+        return f"days {self.first_day}-{self.last_day}"
+
     def __contains__(self, day_number: int) -> bool:
         return self.first_day <= day_number <= self.last_day
+
+    def includes_today(self, placement_date: date) -> bool:
+        """Return whether today can lie in this range on a phone in any time zone."""
+        first_date, last_date = self.get_date_range(placement_date)
+        return first_date <= get_latest_local_date() and get_earliest_local_date() <= last_date
 
     def get_date_range(self, placement_date: date) -> tuple[date, date]:
         return (

@@ -46,3 +46,8 @@ class Prediction(models.Model):
 
     def __str__(self) -> str:
         return f"Prediction {self.id}"
+
+    @property
+    def result(self) -> "Prediction | None":
+        """The object that holds the result fields, or None until they are computed."""
+        return self if self.status == PredictionStatus.READY else None

@@ -6,6 +6,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 # Allows subscripting generic Django classes, such as `ModelAdmin[User]`, at runtime.
 django_stubs_ext.monkeypatch()
@@ -150,9 +151,9 @@ SPECTACULAR_SETTINGS = {
     "TITLE": "Ebba API",
     "VERSION": "1.0.0",
     "ENUM_SUFFIX": "",
-    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
+        "CodeStatus": "accounts.access_codes.CodeStatus",
         "ConsentKind": "privacy.models.ConsentKind",
         "Country": "core.choices.Country",
         "DeviceType": "core.choices.DeviceType",
@@ -161,6 +162,7 @@ SPECTACULAR_SETTINGS = {
         "PredictionProfile": "predictions.models.PredictionProfile",
         "PredictionStatus": "predictions.models.PredictionStatus",
         "StudyState": "study.models.StudyState",
+        "UploadPurpose": "diary.serializers.UPLOAD_PURPOSES",
     },
 }
 
@@ -171,6 +173,17 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": REDIS_CONNECT_TIMEO
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_REDIRECT_STDOUTS = False
+# Only workers read this setting, so they load NumPy and SciPy at start-up and the API never does.
+CELERY_IMPORTS = ["predictions.forecast"]
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": schedule}
+    for task, schedule in [
+        ("predictions.tasks.fail_timed_out_predictions", crontab(minute="*/5")),
+        ("accounts.tasks.delete_expired_records", crontab(minute=0)),
+        ("study.tasks.complete_finished_participations", crontab(hour=0, minute=10)),
+        ("privacy.tasks.process_deletion_requests", crontab(hour=3, minute=0)),
+    ]
+}
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
