@@ -10,7 +10,7 @@ from accounts.models import ACCESS_CODE_LENGTH, AccessCode, CodeReservation, Use
 
 RESERVATION_LIFETIME = timedelta(hours=1)
 
-# Omits characters that are confused in print or handwriting: 0 O Q D, 1 I L, 2 Z, 5 S, 6 G, 8 B, U V.
+# Omits look-alike characters: 0 O Q D, 1 I L, 2 Z, 5 S, 6 G, 8 B, U V.
 CODE_ALPHABET = "ACEFHJKMNPRTWXY3479"
 
 
