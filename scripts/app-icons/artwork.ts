@@ -1,7 +1,6 @@
+import { logo } from '@/theme/logo';
+
 const GRID_SIZE = 108;
-const SUN_PATH = 'M36 48a18 18 0 0 1 36 0z';
-const WATER_PATH = 'M27 56q6.75 -4 13.5 0t13.5 0t13.5 0t13.5 0M36 67h36M46 77h16';
-const WATER_STROKE_WIDTH = 5;
 
 export type Artwork = {
   /** Side of the visible square, centred on the logo's grid. A smaller value enlarges the logo. */
@@ -25,9 +24,9 @@ export function buildSvg(artwork: BitmapArtwork): string {
     <rect width="100%" height="100%" rx="${background?.cornerRadius ?? 0}"
       fill="${background?.color ?? 'none'}" />
     <g transform="translate(${-offset} ${-offset})">
-      <path d="${SUN_PATH}" fill="${sunColor}" />
-      <path d="${WATER_PATH}" fill="none" stroke="${waterColor}"
-        stroke-width="${WATER_STROKE_WIDTH}" stroke-linecap="round" />
+      <path d="${logo.sunPath}" fill="${sunColor}" />
+      <path d="${logo.waterPath}" fill="none" stroke="${waterColor}"
+        stroke-width="${logo.waterStrokeWidth}" stroke-linecap="round" />
     </g>
   </svg>`;
 }
@@ -43,12 +42,12 @@ export function buildVectorDrawable(artwork: Artwork, sizeDp: number): string {
     android:viewportWidth="${viewportSize}"
     android:viewportHeight="${viewportSize}">
     <group android:translateX="${-offset}" android:translateY="${-offset}">
-        <path android:fillColor="${sunColor}" android:pathData="${SUN_PATH}" />
+        <path android:fillColor="${sunColor}" android:pathData="${logo.sunPath}" />
         <path
-            android:pathData="${WATER_PATH}"
+            android:pathData="${logo.waterPath}"
             android:strokeColor="${waterColor}"
             android:strokeLineCap="round"
-            android:strokeWidth="${WATER_STROKE_WIDTH}" />
+            android:strokeWidth="${logo.waterStrokeWidth}" />
     </group>
 </vector>
 `;

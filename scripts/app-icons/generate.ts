@@ -4,6 +4,8 @@ import { writeFile } from 'node:fs/promises';
 import { chromium, type Page } from '@playwright/test';
 import which from 'which';
 
+import { darkColors, lightColors } from '@/theme/colors';
+import { logo } from '@/theme/logo';
 import { type Artwork, type BitmapArtwork, buildSvg, buildVectorDrawable } from './artwork';
 
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
@@ -20,9 +22,8 @@ const IOS_STORE_ICON_SIZE = 1024;
 /** The size at which Android 12 draws a splash icon; the other launch screens match it. */
 const LAUNCH_LOGO_SIZE = 288;
 
-const SUN_COLOR = '#E9A07F';
-const PRIMARY_COLORS = { light: '#0E5F72', dark: '#89C6CD' };
-const ICON_COLORS = { sunColor: SUN_COLOR, waterColor: '#FAF7F3' };
+const PRIMARY_COLORS = { light: lightColors.primary, dark: darkColors.primary };
+const ICON_COLORS = { sunColor: logo.sunColor, waterColor: lightColors.background };
 const MONOCHROME_COLORS = { sunColor: '#FFFFFF', waterColor: '#FFFFFF' };
 
 const ICON_VIEWPORT_SIZE = 84;
@@ -39,7 +40,7 @@ function createIconArtwork(cornerRadius: number): BitmapArtwork {
 }
 
 function createLaunchArtwork(waterColor: string): Artwork {
-  return { sunColor: SUN_COLOR, waterColor, viewportSize: MASKED_VIEWPORT_SIZE };
+  return { sunColor: logo.sunColor, waterColor, viewportSize: MASKED_VIEWPORT_SIZE };
 }
 
 async function writePng(
