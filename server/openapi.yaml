@@ -364,6 +364,158 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: service_unavailable
+  /content/faq:
+    get:
+      operationId: listFaqItems
+      description: List the FAQ in display order.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+        description: ETag of the cached list. The response is 304 if the list is unchanged.
+      - in: query
+        name: locale
+        schema:
+          type: string
+        description: Language tag, such as de or de-AT. English is the fallback.
+      tags:
+      - content
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FaqItem'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: service_unavailable
+  /content/gems:
+    get:
+      operationId: listGems
+      description: List the Gems for the user's country by `publish_day`, future ones
+        included.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+        description: ETag of the cached list. The response is 304 if the list is unchanged.
+      - in: query
+        name: locale
+        schema:
+          type: string
+        description: Language tag, such as de or de-AT. English is the fallback.
+      tags:
+      - content
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Gem'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: service_unavailable
+  /content/videos:
+    get:
+      operationId: listVideos
+      description: List the videos in display order. Their URLs need no token and
+        support byte ranges.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+        description: ETag of the cached list. The response is 304 if the list is unchanged.
+      - in: query
+        name: locale
+        schema:
+          type: string
+        description: Language tag, such as de or de-AT. English is the fallback.
+      tags:
+      - content
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Video'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: service_unavailable
   /deletion:
     post:
       operationId: requestDeletion
@@ -934,6 +1086,16 @@ components:
       - code
       - fields
       - message
+    Category:
+      enum:
+      - how_it_works
+      - placement
+      - bleeding
+      - daily_life
+      - side_effects
+      - check_ups
+      - app_and_privacy
+      type: string
     CodeCheck:
       type: object
       properties:
@@ -1087,6 +1249,31 @@ components:
       - server_error
       - service_unavailable
       type: string
+    FaqItem:
+      type: object
+      properties:
+        id:
+          type: integer
+          readOnly: true
+        category:
+          $ref: '#/components/schemas/Category'
+        question:
+          type: string
+          maxLength: 200
+        answer:
+          type: string
+          description: Plain text. An empty line starts a new paragraph.
+          maxLength: 3000
+        source:
+          type: string
+          description: Shown in the app. Use no brand names.
+          maxLength: 300
+      required:
+      - answer
+      - category
+      - id
+      - question
+      - source
     Feedback:
       type: object
       properties:
@@ -1122,6 +1309,34 @@ components:
       - id
       - rating
       - text
+    Gem:
+      type: object
+      properties:
+        id:
+          type: integer
+          readOnly: true
+        title:
+          type: string
+          maxLength: 80
+        body:
+          type: string
+          description: Plain text, at most 400 characters.
+          maxLength: 400
+        publish_day:
+          type: integer
+          maximum: 32767
+          minimum: 1
+          description: Day 1 is the day of placement.
+        source:
+          type: string
+          description: Shown in the app. Use no brand names.
+          maxLength: 300
+      required:
+      - body
+      - id
+      - publish_day
+      - source
+      - title
     Level:
       enum:
       - none
@@ -1369,6 +1584,44 @@ components:
       - prediction
       - study
       type: string
+    Video:
+      type: object
+      properties:
+        id:
+          type: integer
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        url:
+          type: string
+          format: uri
+          description: MP4 video.
+        poster_url:
+          type: string
+          format: uri
+          description: JPEG, 1280 x 720 pixels.
+        thumbnail_url:
+          type: string
+          format: uri
+          description: The poster at 640 x 360 pixels.
+        duration_s:
+          type: integer
+          maximum: 32767
+          minimum: 1
+          title: Duration in seconds
+        transcript:
+          type: string
+          description: Everything that the video says, as plain text.
+          maxLength: 20000
+      required:
+      - duration_s
+      - id
+      - poster_url
+      - thumbnail_url
+      - title
+      - transcript
+      - url
   securitySchemes:
     jwtAuth:
       type: http
