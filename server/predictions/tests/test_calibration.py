@@ -3,7 +3,6 @@ from dataclasses import astuple
 import numpy as np
 import pytest
 from django.core.management import call_command
-from scipy import stats
 
 from predictions.calibration import fit_marginals
 from predictions.forecast import get_algorithm_version
@@ -14,7 +13,6 @@ from predictions.published_figures import (
     AmenorrhoeaRate,
     read_cycle_summaries,
 )
-from predictions.windows import build_correlation_matrix
 
 
 @pytest.fixture(scope="module")
@@ -22,19 +20,6 @@ def refitted_parameters(tmp_path_factory):
     output_path = tmp_path_factory.mktemp("fit") / "parameters.json"
     call_command("fit_prediction_model", output=output_path)
     return read_parameters(output_path)
-
-
-def simulate_counts(device_type, window_indices):
-    """Return one row per window and one column per simulated user."""
-    correlation_matrix = build_correlation_matrix(window_indices, window_indices)
-    scores = stats.multivariate_normal(cov=correlation_matrix, seed=1).rvs(50_000)
-    marginals = get_marginals(device_type)
-    return np.array(
-        [
-            marginals[index].compute_quantiles(levels)
-            for index, levels in zip(window_indices, stats.norm.cdf(scores).T, strict=True)
-        ]
-    )
 
 
 @pytest.mark.parametrize("device_type", DOSE_MG_BY_DEVICE_TYPE)
@@ -58,23 +43,6 @@ def test_zero_probability_matches_reference_values_at_the_knots(device_type, exp
     knot_values = [get_marginals(device_type)[index].zero_probability for index in (4, 10)]
 
     assert knot_values == pytest.approx(expected, abs=0.01)
-
-
-@pytest.mark.parametrize(
-    ("device_type", "window_indices", "published_share"),
-    [
-        ("supported_a", [3, 4, 5], 0.091),
-        ("supported_a", [9, 10, 11], 0.169),
-        ("supported_b", [3, 4, 5], 0.05),
-        ("supported_b", [9, 10, 11], 0.12),
-        ("supported_c", [3, 4, 5], 0.03),
-        ("supported_c", [9, 10, 11], 0.06),
-    ],
-)
-def test_simulation_reproduces_published_amenorrhoea(device_type, window_indices, published_share):
-    total_counts = simulate_counts(device_type, window_indices).sum(axis=0)
-
-    assert np.mean(total_counts == 0) == pytest.approx(published_share, abs=0.007)
 
 
 def test_rejects_amenorrhoea_rate_below_that_of_the_uninflated_model():

@@ -1,7 +1,7 @@
 from dataclasses import replace
 
 import numpy as np
-from hypothesis import assume, given, settings
+from hypothesis import assume, given
 from hypothesis import strategies as st
 
 from predictions.forecast import WindowObservation, compute_forecast
@@ -14,7 +14,6 @@ def generate_observation(draw):
     return WindowObservation(draw(st.integers(0, recorded_day_count)), recorded_day_count)
 
 
-deterministic_settings = settings(derandomize=True, deadline=None)
 device_types = st.sampled_from(list(DOSE_MG_BY_DEVICE_TYPE))
 diaries = st.lists(generate_observation(), min_size=3, max_size=3)
 window_indices = st.integers(0, 2)
@@ -31,14 +30,12 @@ def replace_window(diary, index, **changes):
     return [*diary[:index], replace(diary[index], **changes), *diary[index + 1 :]]
 
 
-@deterministic_settings
 @given(device_types, diaries)
 def test_quantiles_are_ordered_and_fit_the_window(device_type, diary):
     for lower_bound, median, upper_bound in compute_quantile_rows(device_type, diary).T:
         assert 0 <= lower_bound <= median <= upper_bound <= 30
 
 
-@deterministic_settings
 @given(device_types, diaries, window_indices)
 def test_additional_bleeding_day_never_lowers_the_forecast(device_type, diary, index):
     window = diary[index]
@@ -52,7 +49,6 @@ def test_additional_bleeding_day_never_lowers_the_forecast(device_type, diary, i
     assert np.all(changed_rows >= compute_quantile_rows(device_type, diary))
 
 
-@deterministic_settings
 @given(device_types, diaries, window_indices)
 def test_missing_day_never_gives_a_lower_forecast_than_a_none_day(device_type, diary, index):
     window = diary[index]
