@@ -63,7 +63,7 @@ class PosterUploadField(forms.FileField):
             return resize_poster(upload, POSTER_SIZE)
         except DecompressionBombError as error:
             raise ValidationError("This image has too many pixels. Scale it down.") from error
-        except OSError as error:
+        except (OSError, SyntaxError, ValueError) as error:
             raise ValidationError("This file is not a readable JPEG, PNG or WebP image.") from error
 
 

@@ -14,7 +14,8 @@ JPEG_QUALITY = 85
 def resize_poster(source: Path | IO[bytes], size: tuple[int, int]) -> "ContentFile[bytes]":
     """Return `source` centre-cropped to `size`, as an upright JPEG without metadata.
 
-    Raise OSError if `source` is corrupt or its format is not in `SOURCE_FORMATS`.
+    Pillow raises OSError, SyntaxError or ValueError if `source` is corrupt or its format is not
+    in `SOURCE_FORMATS`.
     """
     with Image.open(source, formats=SOURCE_FORMATS) as image:
         upright_image = ImageOps.exif_transpose(image).convert("RGBA")

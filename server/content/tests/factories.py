@@ -52,3 +52,9 @@ def encode_image(size=(320, 240), color="teal", mode="RGB", image_format="PNG", 
     buffer = BytesIO()
     Image.new(mode, size, color).save(buffer, image_format, **save_options)
     return buffer.getvalue()
+
+
+def encode_corrupt_png():
+    """Return a PNG whose IDAT chunk declares a length of 1 byte."""
+    header, chunk_type, remainder = encode_image().partition(b"IDAT")
+    return header[:-4] + (1).to_bytes(4) + chunk_type + remainder

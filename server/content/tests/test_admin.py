@@ -10,6 +10,7 @@ from content.tests.factories import (
     FaqItemFactory,
     GemFactory,
     VideoFactory,
+    encode_corrupt_png,
     encode_image,
 )
 
@@ -128,8 +129,8 @@ def test_rejects_a_video_that_is_not_mp4(admin_client, filename, content):
 
 @pytest.mark.parametrize(
     "content",
-    [b"<svg/>", encode_image(image_format="GIF"), encode_image()[:200]],
-    ids=["svg", "gif", "truncated"],
+    [b"<svg/>", encode_image(image_format="GIF"), encode_image()[:200], encode_corrupt_png()],
+    ids=["svg", "gif", "truncated", "corrupt"],
 )
 def test_rejects_an_unsupported_poster(admin_client, content):
     response = post_new_video(admin_client, poster=SimpleUploadedFile("poster.png", content))
