@@ -15,8 +15,8 @@ class FaqItemAdmin(admin.ModelAdmin[FaqItem]):
         ("Translation", {"fields": TRANSLATION_FIELDS}),
     )
     prepopulated_fields = {"slug": ("question",)}
-    list_display = ("question", "locale", "category", "position", "updated_at")
-    list_filter = ("locale", "category")
+    list_display = ("question", "locale", "position")
+    list_filter = ("locale", "category", "updated_at")
     search_fields = ("question", "answer", "slug")
     ordering = ("position", "slug", "-locale")
 
@@ -29,8 +29,8 @@ class GemAdmin(admin.ModelAdmin[Gem]):
         ("Translation", {"fields": TRANSLATION_FIELDS}),
     )
     prepopulated_fields = {"slug": ("title",)}
-    list_display = ("title", "locale", "publish_day", "country", "updated_at")
-    list_filter = ("locale", "country")
+    list_display = ("title", "locale", "publish_day", "country")
+    list_filter = ("locale", "country", "updated_at")
     search_fields = ("title", "body", "slug")
     ordering = ("publish_day", "slug", "-locale")
     empty_value_display = "All"
@@ -46,8 +46,8 @@ class VideoAdmin(admin.ModelAdmin[Video]):
     )
     prepopulated_fields = {"slug": ("title",)}
     readonly_fields = ("render_preview",)
-    list_display = ("title", "render_preview", "locale", "duration_s", "position", "updated_at")
-    list_filter = ("locale",)
+    list_display = ("title", "render_preview", "locale", "position")
+    list_filter = ("locale", "updated_at")
     search_fields = ("title", "transcript", "slug")
     ordering = ("position", "slug", "-locale")
 
@@ -55,4 +55,4 @@ class VideoAdmin(admin.ModelAdmin[Video]):
     def render_preview(self, video: Video) -> str:
         if not video.thumbnail:
             return "Appears after saving."
-        return format_html('<img src="{}" alt="Poster" width="192">', video.thumbnail.url)
+        return format_html('<img src="{}" alt="Poster" width="160">', video.thumbnail.url)
