@@ -1,4 +1,5 @@
 import re
+import secrets
 from datetime import date, timedelta
 from uuid import UUID
 
@@ -10,8 +11,9 @@ from accounts.models import ACCESS_CODE_LENGTH, AccessCode, CodeReservation, Use
 
 RESERVATION_LIFETIME = timedelta(hours=1)
 
-# Omits look-alike characters: 0 O Q D, 1 I L, 2 Z, 5 S, 6 G, 8 B, U V.
-CODE_ALPHABET = "ACEFHJKMNPRTWXY3479"
+# Generated codes omit look-alike characters: 0 O Q D, 1 I L, 2 Z, 5 S, 6 G, 8 B, U V.
+CODE_LETTERS = "ACEFHJKMNPRTWXY"
+CODE_ALPHABET = CODE_LETTERS + "3479"
 
 
 class CodeStatus(models.TextChoices):
@@ -78,11 +80,14 @@ def generate_access_codes(
 ) -> list[AccessCode]:
     codes: set[str] = set()
     while missing_count := code_count - len(codes):
-        codes |= {
-            get_random_string(ACCESS_CODE_LENGTH, CODE_ALPHABET) for _ in range(missing_count)
-        }
+        codes |= {generate_code() for _ in range(missing_count)}
         codes -= set(AccessCode.objects.filter(code__in=codes).values_list("code", flat=True))
     return AccessCode.objects.bulk_create(
         AccessCode(code=code, country=country, valid_until=valid_until, max_uses=max_uses)
         for code in sorted(codes)
     )
+
+
+def generate_code() -> str:
+    # The leading letter keeps spreadsheets from reading a code such as 3479E347 as a number.
+    return secrets.choice(CODE_LETTERS) + get_random_string(ACCESS_CODE_LENGTH - 1, CODE_ALPHABET)

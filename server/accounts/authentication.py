@@ -20,7 +20,7 @@ class DeviceSessionAuthentication(JWTAuthentication):
         return user
 
 
-class DeviceSessionScheme(SimpleJWTScheme):  # type: ignore[no-untyped-call]
+class DeviceSessionScheme(SimpleJWTScheme):
     target_class = "accounts.authentication.DeviceSessionAuthentication"
 
 

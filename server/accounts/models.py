@@ -23,6 +23,9 @@ class UserManager(BaseUserManager["User"]):
     def get_by_natural_key(self, username: str | None) -> "User":
         return self.get(email=normalize_email(username or ""))
 
+    def find_app_user(self, email: str) -> "User | None":
+        return self.filter(email=normalize_email(email), profile__isnull=False).first()
+
     def create_superuser(self, email: str, password: str | None = None) -> "User":
         return self.create(
             email=normalize_email(email),

@@ -109,7 +109,7 @@ class PasswordResetView(PublicAPIView):
     def post(self, request: Request) -> Response:
         """Emails a reset link in the language of Accept-Language, if the account exists."""
         email = validate_body(request, EmailRequestSerializer)["email"]
-        user = User.objects.filter(email=email, profile__isnull=False).first()
+        user = User.objects.find_app_user(email)
         if user is not None:
             # A worker sends the email, so that SMTP latency and errors reveal no account.
             send_password_reset_email.delay(

@@ -58,5 +58,8 @@ class StudyParticipation(models.Model):
 
     objects = StudyParticipationQuerySet.as_manager()
 
+    class Meta:
+        permissions = (("export_study", "Can download the study export"),)
+
     def __str__(self) -> str:
         return f"Participant {self.pseudonym}"

@@ -151,6 +151,7 @@ SPECTACULAR_SETTINGS = {
     "TITLE": "Ebba API",
     "VERSION": "1.0.0",
     "ENUM_SUFFIX": "",
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "CodeStatus": "accounts.access_codes.CodeStatus",
@@ -188,7 +189,8 @@ CELERY_BEAT_SCHEDULE = {
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL]},
+        # The layer blocks on Redis for 5 seconds at a time; the socket timeout must exceed that.
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
     },
 }
 
