@@ -969,10 +969,9 @@ components:
           format: date
           nullable: true
         device_type:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/DeviceType'
-          - $ref: '#/components/schemas/Null'
+          nullable: true
         consents:
           type: array
           items:
@@ -1021,10 +1020,9 @@ components:
           format: date
           nullable: true
         device_type:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/DeviceType'
-          - $ref: '#/components/schemas/Null'
+          nullable: true
         access_code:
           type: string
         sessions:
@@ -1343,9 +1341,6 @@ components:
       - spotting
       - bleeding
       type: string
-    'Null':
-      enum:
-      - null
     Placement:
       type: object
       properties:
@@ -1567,10 +1562,9 @@ components:
           type: boolean
           description: Whether users in this country can join today.
         state:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/StudyState'
-          - $ref: '#/components/schemas/Null'
+          nullable: true
         joined_at:
           type: string
           format: date-time

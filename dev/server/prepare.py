@@ -58,6 +58,7 @@ def main() -> None:
     require_redis()
     create_database(should_reset=arguments.reset)
     call_command("migrate", verbosity=0)
+    call_command("load_content", verbosity=0)
 
     # Models can be imported only after django.setup().
     from sample_data import create_sample_data
