@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Metrics } from 'react-native-safe-area-context';
 
 import type { ApiTransport } from './apiTransport';
 import type { Clock } from './clock';
@@ -22,6 +23,7 @@ export interface Dependencies {
   readonly deviceLocale: DeviceLocale;
   readonly documentPicker: DocumentPicker;
   readonly fileSharer: FileSharer;
+  readonly initialWindowMetrics: Metrics | null;
   readonly notifier: Notifier;
   readonly pdfRenderer: PdfRenderer;
   readonly storage: KeyValueStorage;

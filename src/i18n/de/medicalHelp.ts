@@ -1,0 +1,3 @@
+import type { medicalHelp as english } from '../en/medicalHelp';
+
+export const medicalHelp: typeof english = {};

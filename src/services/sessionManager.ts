@@ -1,0 +1,101 @@
+import { createStore } from 'zustand/vanilla';
+
+import { revokeSession, type SessionTokens } from '@/api/auth';
+import { NewerFormatError } from '@/storage/document';
+import { SerialQueue } from '@/storage/serialQueue';
+import { readSessionRecord, writeSessionRecord } from '@/storage/sessionRecord';
+
+import type { AppContext } from './context';
+import { closeUserSession, openUserSession, type UserSession } from './userSession';
+
+export type SessionState =
+  | { status: 'loading' }
+  | { status: 'unreadable'; isAppOutdated: boolean }
+  | { status: 'signedOut' }
+  | { status: 'signedIn'; userSession: UserSession };
+
+/** Decides whose diary is open. */
+export class SessionManager {
+  readonly state = createStore<SessionState>(() => ({ status: 'loading' }));
+  private readonly transitionQueue = new SerialQueue();
+
+  constructor(private readonly context: AppContext) {}
+
+  /** Opens the diary of the last user without waiting for the keychain or the network. */
+  restoreSession(): Promise<void> {
+    return this.transitionQueue.runTask(async () => {
+      if (this.findUserSession() !== null) {
+        return;
+      }
+      try {
+        this.setState(await this.readStoredState());
+      } catch (error) {
+        this.setState({ status: 'unreadable', isAppOutdated: error instanceof NewerFormatError });
+      }
+    });
+  }
+
+  /** Opens the diary of the user to whom the server issued `tokens`. */
+  startSession(tokens: SessionTokens): Promise<void> {
+    return this.transitionQueue.runTask(async () => {
+      const currentSession = this.findUserSession();
+      if (currentSession?.userId === tokens.user_id) {
+        await currentSession.tokenManager.saveTokens(tokens);
+        void currentSession.queryClient.invalidateQueries();
+        return;
+      }
+      await this.closeCurrentSession();
+      const userSession = await openUserSession(this.context, tokens.user_id, tokens);
+      await writeSessionRecord(this.context.dependencies.storage, { userId: tokens.user_id });
+      this.setState({ status: 'signedIn', userSession });
+    });
+  }
+
+  /** Signs out, offline too. The data of the user stays on the phone. */
+  endSession(): Promise<void> {
+    return this.transitionQueue.runTask(async () => {
+      const tokens = await this.findUserSession()?.tokenManager.getTokens();
+      await this.closeCurrentSession();
+      if (tokens) {
+        // The phone held the only copy of the token, so a failed revocation leaves nothing usable.
+        revokeSession(this.context.publicClient, tokens.refresh).catch(() => undefined);
+      }
+    });
+  }
+
+  private async readStoredState(): Promise<SessionState> {
+    const { dependencies } = this.context;
+    const record = await readSessionRecord(dependencies.storage);
+    if (record?.userId) {
+      return {
+        status: 'signedIn',
+        userSession: await openUserSession(this.context, record.userId),
+      };
+    }
+    // The iOS keychain survives an uninstall, and a sign-out can be interrupted.
+    await Promise.allSettled([
+      dependencies.tokenStore.deleteToken('session'),
+      dependencies.notifier.cancelAllNotifications(),
+      dependencies.temporaryFileStore.deleteAllFiles(),
+    ]);
+    return { status: 'signedOut' };
+  }
+
+  private async closeCurrentSession(): Promise<void> {
+    const userSession = this.findUserSession();
+    if (userSession !== null) {
+      await writeSessionRecord(this.context.dependencies.storage, { userId: null });
+      this.setState({ status: 'signedOut' });
+      await closeUserSession(userSession);
+    }
+  }
+
+  private findUserSession(): UserSession | null {
+    const state = this.state.getState();
+    return state.status === 'signedIn' ? state.userSession : null;
+  }
+
+  private setState(state: SessionState): void {
+    this.state.setState(state, true);
+  }
+}

@@ -1,0 +1,3 @@
+import * as v from '@badrap/valita';
+
+export const studySchema = v.object({ state: v.string() });

@@ -1,0 +1,48 @@
+import * as v from '@badrap/valita';
+
+import type { Diary } from '@/domain/diary';
+import { DEFAULT_SETTINGS, ONE_TIME_PROMPTS } from '@/domain/settings';
+
+import { diaryEntrySchema } from './schemas/diary';
+import { predictionSchema } from './schemas/prediction';
+import { createEnumSchema, timestampSchema } from './schemas/primitives';
+import { profileSchema } from './schemas/profile';
+import { reminderSchema } from './schemas/reminder';
+import { savedReportSchema } from './schemas/savedReport';
+import { settingsSchema } from './schemas/settings';
+import { studySchema } from './schemas/study';
+import { uploadSchema } from './schemas/upload';
+
+const diarySchema: v.Type<Diary> = v.record(v.array(diaryEntrySchema));
+
+export const userDataSchema = v.object({
+  profile: profileSchema.nullable(),
+  diary: diarySchema,
+  prediction: predictionSchema.nullable(),
+  /** Id of the prediction request whose result this phone has not stored yet. */
+  predictionRequestId: v.string().nullable(),
+  reminders: v.array(reminderSchema),
+  savedReports: v.array(savedReportSchema),
+  settings: settingsSchema,
+  dismissedPrompts: v.array(createEnumSchema(ONE_TIME_PROMPTS)),
+  lastExportedAt: timestampSchema.nullable(),
+  study: studySchema.nullable(),
+  uploads: v.array(uploadSchema),
+});
+
+/** Everything that the phone stores for one user, apart from caches. */
+export type UserData = v.Infer<typeof userDataSchema>;
+
+export const EMPTY_USER_DATA: UserData = {
+  profile: null,
+  diary: {},
+  prediction: null,
+  predictionRequestId: null,
+  reminders: [],
+  savedReports: [],
+  settings: DEFAULT_SETTINGS,
+  dismissedPrompts: [],
+  lastExportedAt: null,
+  study: null,
+  uploads: [],
+};

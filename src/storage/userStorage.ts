@@ -1,0 +1,100 @@
+import type { KeyValueStorage } from '@/platform/keyValueStorage';
+
+import { decodeDocument, encodeDocument } from './document';
+import { EMPTY_USER_DATA, type UserData, userDataSchema } from './userData';
+
+type Documents = Record<string, unknown>;
+
+const changesSchema = userDataSchema.partial();
+
+/** Returns the properties of `next` that differ from `previous` by identity. */
+function getChangedDocuments(previous: Documents, next: Documents): Documents {
+  return Object.fromEntries(Object.entries(next).filter(([name, data]) => data !== previous[name]));
+}
+
+function encodeDocuments(prefix: string, documents: Documents): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(documents).map(([name, data]) => [prefix + name, encodeDocument(data)]),
+  );
+}
+
+function decodeDocuments(prefix: string, storedValues: Record<string, string | null>): Documents {
+  const documents: Documents = {};
+  for (const [key, storedValue] of Object.entries(storedValues)) {
+    if (key.startsWith(prefix) && storedValue !== null) {
+      documents[key.slice(prefix.length)] = decodeDocument(storedValue);
+    }
+  }
+  return documents;
+}
+
+/** Maps the data of one user to storage keys: one per property and one per diary month. */
+export class UserStorage {
+  private readonly userPrefix: string;
+  private readonly dataPrefix: string;
+  private readonly diaryPrefix: string;
+  private readonly cachePrefix: string;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    userId: string,
+  ) {
+    this.userPrefix = `user/${userId}/`;
+    this.dataPrefix = `${this.userPrefix}data/`;
+    this.diaryPrefix = `${this.userPrefix}diary/`;
+    this.cachePrefix = `${this.userPrefix}cache/`;
+  }
+
+  /** Rejects if any document is unreadable, so that incomplete data is never shown or rewritten. */
+  async readData(): Promise<UserData> {
+    const keys = await this.listKeys([this.dataPrefix, this.diaryPrefix]);
+    const storedValues = await this.storage.getMany(keys);
+    return userDataSchema.parse({
+      ...EMPTY_USER_DATA,
+      ...decodeDocuments(this.dataPrefix, storedValues),
+      diary: decodeDocuments(this.diaryPrefix, storedValues),
+    });
+  }
+
+  /** Writes the documents in which `next` differs from `previous`, in one transaction. */
+  async writeChanges(previous: UserData, next: UserData): Promise<void> {
+    const { diary, ...properties } = next;
+    const changedProperties = getChangedDocuments(previous, properties);
+    const changedMonths = getChangedDocuments(previous.diary, diary);
+    for (const monthKey of Object.keys(previous.diary).filter((key) => !(key in diary))) {
+      changedMonths[monthKey] = [];
+    }
+    // A value that `readData` would reject must never reach storage.
+    changesSchema.parse({ ...changedProperties, diary: changedMonths });
+    const entries = {
+      ...encodeDocuments(this.dataPrefix, changedProperties),
+      ...encodeDocuments(this.diaryPrefix, changedMonths),
+    };
+    if (Object.keys(entries).length > 0) {
+      await this.storage.setMany(entries);
+    }
+  }
+
+  async readCacheEntry(name: string): Promise<string | null> {
+    const key = this.cachePrefix + name;
+    return (await this.storage.getMany([key]))[key] ?? null;
+  }
+
+  writeCacheEntry(name: string, value: string): Promise<void> {
+    return this.storage.setMany({ [this.cachePrefix + name]: value });
+  }
+
+  deleteCacheEntry(name: string): Promise<void> {
+    return this.storage.removeMany([this.cachePrefix + name]);
+  }
+
+  /** Deletes the data and the caches of the user, in one transaction. */
+  async deleteAllData(): Promise<void> {
+    await this.storage.removeMany(await this.listKeys([this.userPrefix]));
+  }
+
+  private async listKeys(prefixes: string[]): Promise<string[]> {
+    const keys = await this.storage.getAllKeys();
+    return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
+  }
+}
