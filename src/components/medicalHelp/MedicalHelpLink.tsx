@@ -1,0 +1,7 @@
+export function MedicalHelpLink() {
+  return null;
+}
+
+export function MedicalHelpRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NativeVideoView() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { DocumentPicker } from '../files';
+
+export const nativeDocumentPicker = {} as DocumentPicker;

@@ -1,0 +1,3 @@
+import type { FileSharer } from '../files';
+
+export const nativeFileSharer = {} as FileSharer;

@@ -1,0 +1,3 @@
+import type { PdfRenderer } from '../files';
+
+export const nativePdfRenderer = {} as PdfRenderer;

@@ -1,0 +1,3 @@
+import type { TemporaryFileStore } from '../files';
+
+export const nativeTemporaryFileStore = {} as TemporaryFileStore;

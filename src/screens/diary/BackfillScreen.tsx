@@ -1,0 +1,3 @@
+export function BackfillScreen() {
+  return null;
+}

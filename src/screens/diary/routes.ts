@@ -1,0 +1,9 @@
+import { BackfillScreen } from './BackfillScreen';
+
+export type DiaryParamList = {
+  Backfill: undefined;
+};
+
+export const diaryScreens = {
+  Backfill: () => BackfillScreen,
+};

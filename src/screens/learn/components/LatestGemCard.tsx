@@ -1,0 +1,3 @@
+export function LatestGemCard() {
+  return null;
+}

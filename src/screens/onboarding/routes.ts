@@ -1,0 +1,9 @@
+import { OnboardingScreen } from './OnboardingScreen';
+
+export type OnboardingParamList = {
+  Onboarding: undefined;
+};
+
+export const onboardingScreens = {
+  Onboarding: () => OnboardingScreen,
+};

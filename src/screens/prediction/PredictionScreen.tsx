@@ -1,0 +1,3 @@
+export function PredictionScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeletionStatusBanner() {
+  return null;
+}

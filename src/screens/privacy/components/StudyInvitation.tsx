@@ -1,0 +1,3 @@
+export function StudyInvitation() {
+  return null;
+}

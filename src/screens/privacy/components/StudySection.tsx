@@ -1,0 +1,3 @@
+export function StudySection() {
+  return null;
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { SignInRequiredBanner } from '@/components/ErrorBanner';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { TabScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useIsSignInRequired } from '@/hooks/useServices';
+import { DataSection } from '@/screens/backup/components/DataSection';
+import { DeleteDataRow } from '@/screens/privacy/components/DeleteDataRow';
+import { SharedDataRow } from '@/screens/privacy/components/SharedDataRow';
+import { StudySection } from '@/screens/privacy/components/StudySection';
+import { NotificationSection } from '@/screens/reminders/components/NotificationSection';
+
+import { version } from '../../../package.json';
+import { AboutSection } from './components/AboutSection';
+import { ProfileCard } from './components/ProfileCard';
+import { SignOutRow } from './components/SignOutRow';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const isSignInRequired = useIsSignInRequired();
+  return (
+    <TabScreen title={t('common.tabs.Profile')}>
+      {isSignInRequired && <SignInRequiredBanner />}
+      <ProfileCard />
+      <NotificationSection />
+      <StudySection />
+      <DataSection />
+      <RowGroup>
+        <SharedDataRow />
+      </RowGroup>
+      <AboutSection />
+      <RowGroup>
+        <SignOutRow />
+        <DeleteDataRow />
+      </RowGroup>
+      <Text variant="bodySmall" color="textMuted" align="center">
+        {`${t('common.appName')} ${version}`}
+      </Text>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function PlacementButton() {
+  return null;
+}

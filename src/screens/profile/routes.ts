@@ -1,0 +1,9 @@
+import { ProfileEditScreen } from './ProfileEditScreen';
+
+export type ProfileParamList = {
+  ProfileEdit: undefined;
+};
+
+export const profileScreens = {
+  ProfileEdit: () => ProfileEditScreen,
+};

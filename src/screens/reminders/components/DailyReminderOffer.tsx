@@ -1,0 +1,3 @@
+export function DailyReminderOffer() {
+  return null;
+}

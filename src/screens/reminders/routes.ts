@@ -1,0 +1,9 @@
+import { ReminderFormScreen } from './ReminderFormScreen';
+
+export type ReminderParamList = {
+  ReminderForm: { suggestion: 'fitting' } | undefined;
+};
+
+export const reminderScreens = {
+  ReminderForm: () => ReminderFormScreen,
+};

@@ -1,0 +1,9 @@
+import { ReportScreen } from './ReportScreen';
+
+export type ReportParamList = {
+  Report: undefined;
+};
+
+export const reportScreens = {
+  Report: () => ReportScreen,
+};
