@@ -2,7 +2,12 @@ import reactNative from '@react-native/eslint-config/flat';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**/*.{ts,tsx}', 'e2e/**/*.ts'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'test/**/*.{ts,tsx}',
+  'e2e/**/*.ts',
+  'playwright.config.ts',
+];
 
 /** Directories of src/, lowest layer first. A layer imports only from itself and lower layers. */
 const LAYERS = [
@@ -114,6 +119,8 @@ export default defineConfig(
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
+  // Stand-ins implement asynchronous interfaces with synchronous browser APIs.
+  { files: ['dev/standIns/**'], rules: { '@typescript-eslint/require-await': 'off' } },
   { files: TEST_FILES, extends: [tseslint.configs.recommended] },
   restrictImports('src', [NATIVE_IMPORTS]),
   layerConfigs,

@@ -1,0 +1,46 @@
+import { v4 as createUuid } from 'uuid';
+
+import samples from '../sample-accounts.json';
+import { type FakeRoutes, type FakeUser, Refusal, type Schemas } from './types';
+import { createFakeTokens, createFakeUser, requireTokenOwner } from './users';
+
+function isValidCode({ code, country }: Schemas['CodeCheckRequest']): boolean {
+  return (
+    code.trim().toUpperCase() === samples.accessCode.code && country === samples.accessCode.country
+  );
+}
+
+function findUserByEmail(users: FakeUser[], email: string): FakeUser | undefined {
+  return users.find(({ records }) => records.email === email.trim().toLowerCase());
+}
+
+export const authRoutes: FakeRoutes = {
+  'POST /codes/check': ({ body }) => ({ status: isValidCode(body) ? 'valid' : 'invalid' }),
+
+  'POST /auth/signup': ({ body, users }) => {
+    if (!isValidCode(body)) {
+      throw new Refusal(400, 'code_not_recognised');
+    }
+    if (findUserByEmail(users, body.email)) {
+      throw new Refusal(400, 'email_taken');
+    }
+    const user = createFakeUser(createUuid(), body.email.trim().toLowerCase(), body.password);
+    users.push(user);
+    return createFakeTokens(user.records.id);
+  },
+
+  'POST /auth/signin': ({ body, users }) => {
+    const user = findUserByEmail(users, body.email);
+    if (user?.password !== body.password) {
+      throw new Refusal(401, 'invalid_credentials');
+    }
+    return createFakeTokens(user.records.id);
+  },
+
+  'POST /auth/refresh': ({ body, users }) =>
+    createFakeTokens(requireTokenOwner(users, 'refresh', body.refresh).records.id),
+
+  'POST /auth/signout': () => undefined,
+
+  'POST /auth/reset': () => undefined,
+};

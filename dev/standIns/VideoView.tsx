@@ -1,0 +1,3 @@
+export function BrowserVideoView() {
+  return null;
+}

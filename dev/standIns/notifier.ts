@@ -1,0 +1,5 @@
+import type { Notifier } from '@/platform/notifier';
+
+export function createBrowserNotifier(): Notifier {
+  return { cancelAllNotifications: async () => undefined };
+}

@@ -1,0 +1,3 @@
+import type { PdfRenderer } from '@/platform/files';
+
+export const browserPdfRenderer = {} as PdfRenderer;
