@@ -5,6 +5,7 @@ from rest_framework.test import APIClient
 
 from accounts.models import User
 from accounts.tests.factories import PASSWORD, UserFactory, create_authenticated_client
+from diary.tests.helpers import get_placement_date
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -41,3 +42,9 @@ def user_client(user):
 def admin_user(db):
     """The operator behind pytest-django's `admin_client`."""
     return User.objects.create_superuser("operator@example.org", PASSWORD)
+
+
+@pytest.fixture
+def placement_date():
+    """A placement date for which today is day 100."""
+    return get_placement_date(day_number=100)

@@ -1084,16 +1084,6 @@ components:
       - code
       - fields
       - message
-    Category:
-      enum:
-      - how_it_works
-      - placement
-      - bleeding
-      - daily_life
-      - side_effects
-      - check_ups
-      - app_and_privacy
-      type: string
     CodeCheck:
       type: object
       properties:
@@ -1247,6 +1237,16 @@ components:
       - server_error
       - service_unavailable
       type: string
+    FaqCategory:
+      enum:
+      - how_it_works
+      - placement
+      - bleeding
+      - daily_life
+      - side_effects
+      - check_ups
+      - app_and_privacy
+      type: string
     FaqItem:
       type: object
       properties:
@@ -1254,7 +1254,7 @@ components:
           type: integer
           readOnly: true
         category:
-          $ref: '#/components/schemas/Category'
+          $ref: '#/components/schemas/FaqCategory'
         question:
           type: string
           maxLength: 200

@@ -17,6 +17,12 @@ SERVER_DIRECTORY = Path(__file__).resolve().parents[2] / "server"
 CONNECT_TIMEOUT_SECONDS = 3
 
 
+def set_up_django() -> None:
+    sys.path.insert(0, str(SERVER_DIRECTORY))
+    os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.development")
+    django.setup()
+
+
 def require_redis() -> None:
     try:
         redis.from_url(settings.REDIS_URL, socket_connect_timeout=CONNECT_TIMEOUT_SECONDS).ping()
@@ -49,9 +55,7 @@ def main() -> None:
     parser.add_argument("--reset", action="store_true", help="drop the database first")
     arguments = parser.parse_args()
 
-    sys.path.insert(0, str(SERVER_DIRECTORY))
-    os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.development")
-    django.setup()
+    set_up_django()
     if not settings.DEBUG:
         sys.exit(f"Sample accounts require DEBUG, which {settings.SETTINGS_MODULE} turns off.")
 

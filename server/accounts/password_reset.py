@@ -4,7 +4,7 @@ from typing import Any
 from urllib.parse import urljoin
 
 from django import forms
-from django.contrib.auth.password_validation import validate_password
+from django.contrib.auth.password_validation import get_default_password_validators
 from django.contrib.auth.tokens import default_token_generator
 from django.contrib.auth.views import PasswordResetConfirmView
 from django.core.mail import send_mail
@@ -42,7 +42,7 @@ class NewPasswordForm(forms.Form):
     password = forms.CharField(
         max_length=PASSWORD_MAX_LENGTH,
         strip=False,
-        validators=[validate_password],
+        validators=[validator.validate for validator in get_default_password_validators()],
         widget=forms.PasswordInput({"autocomplete": "new-password"}, render_value=True),
         label=gettext_lazy("New password"),
         help_text=gettext_lazy("At least 10 characters. A few words in a row work well."),

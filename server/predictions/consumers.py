@@ -61,5 +61,5 @@ def authenticate_message(message: str) -> User | None:
     try:
         raw_token = str(json.loads(message)["token"]).encode()
         return authentication.get_user(authentication.get_validated_token(raw_token))
-    except (AuthenticationFailed, KeyError, TypeError, ValueError):
+    except (AuthenticationFailed, KeyError, RecursionError, TypeError, ValueError):
         return None

@@ -130,7 +130,7 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.DeviceSessionAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.DepthLimitedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "core.schema.ErrorAwareSchema",
     "DEFAULT_METADATA_CLASS": None,
@@ -159,6 +159,7 @@ SPECTACULAR_SETTINGS = {
         "Country": "core.choices.Country",
         "DeviceType": "core.choices.DeviceType",
         "ErrorCode": "core.errors.ErrorCode",
+        "FaqCategory": "content.models.FaqCategory",
         "Level": "diary.models.Level",
         "PredictionProfile": "predictions.models.PredictionProfile",
         "PredictionStatus": "predictions.models.PredictionStatus",
