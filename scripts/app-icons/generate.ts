@@ -2,10 +2,11 @@
 import { writeFile } from 'node:fs/promises';
 
 import { chromium, type Page } from '@playwright/test';
-import which from 'which';
 
 import { darkColors, lightColors } from '@/theme/colors';
 import { logo } from '@/theme/logo';
+
+import { getChromiumOptions } from '../../dev/chromium';
 import { type Artwork, type BitmapArtwork, buildSvg, buildVectorDrawable } from './artwork';
 
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
@@ -104,7 +105,7 @@ async function writeIosLaunchLogos(page: Page): Promise<void> {
 }
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: await which('chromium') });
+  const browser = await chromium.launch(getChromiumOptions());
   try {
     const page = await browser.newPage();
     await writeAndroidDrawables();
