@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchAccount } from '@/api/account';
 import { queryKeys } from '@/api/queryKeys';
 import { PERSISTED_QUERY_META } from '@/services/queryCache';
 
@@ -8,10 +7,10 @@ import { useUserSession } from './useServices';
 
 /** Returns what the server holds for the user. Offline, it returns the last known state. */
 export function useAccount() {
-  const { httpClient } = useUserSession();
+  const { uploadQueue } = useUserSession();
   return useQuery({
     queryKey: queryKeys.account,
-    queryFn: () => fetchAccount(httpClient),
+    queryFn: () => uploadQueue.refreshAccount(),
     meta: PERSISTED_QUERY_META,
   });
 }

@@ -1,3 +1,17 @@
 import * as v from '@badrap/valita';
 
-export const studySchema = v.object({ state: v.string() });
+import { LEVELS } from '@/domain/diary';
+import { DEVICE_TYPES } from '@/domain/profile';
+import type { Participation } from '@/domain/study';
+
+import { createEnumSchema, localDateSchema } from './primitives';
+
+export const placementShape = {
+  placementDate: localDateSchema,
+  deviceType: createEnumSchema(DEVICE_TYPES),
+};
+
+export const studySchema: v.Type<Participation> = v.object({
+  ...placementShape,
+  syncedLevels: v.record(createEnumSchema(LEVELS)),
+});
