@@ -32,11 +32,8 @@ export function getStudyRange(placementDate: LocalDate): DateRange {
   };
 }
 
-export function hasPlacement(profile: Profile | null, placement: Placement): boolean {
-  return (
-    profile?.placementDate === placement.placementDate &&
-    profile.deviceType === placement.deviceType
-  );
+export function isSamePlacement(first: Profile | Placement | null, second: Placement): boolean {
+  return first?.placementDate === second.placementDate && first.deviceType === second.deviceType;
 }
 
 export function isStudyCompleted({ placementDate }: Placement, today: LocalDate): boolean {

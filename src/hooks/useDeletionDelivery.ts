@@ -1,1 +1,12 @@
-export function useDeletionDelivery(): void {}
+import { useEffect } from 'react';
+
+import { useAppServices } from './useServices';
+
+/** Sends waiting deletion requests, whether or not somebody is signed in. */
+export function useDeletionDelivery(): void {
+  const { delivery } = useAppServices().accountDeletion.requests;
+  useEffect(() => {
+    delivery.start();
+    return () => delivery.stop();
+  }, [delivery]);
+}

@@ -4,9 +4,11 @@ import type { Dependencies } from '@/platform/dependencies';
 import { createDeviceStore } from '@/store/deviceStore';
 
 import type { AppContext } from './context';
+import { AccountDeletion } from './deletion/accountDeletion';
 import { SessionManager } from './sessionManager';
 
 export interface AppServices extends AppContext {
+  accountDeletion: AccountDeletion;
   sessionManager: SessionManager;
 }
 
@@ -18,5 +20,10 @@ export function createAppServices(dependencies: Dependencies): AppServices {
     localization,
     publicClient: createPublicClient(dependencies.apiTransport, localization.language),
   };
-  return { ...context, sessionManager: new SessionManager(context) };
+  const accountDeletion = new AccountDeletion(context);
+  return {
+    ...context,
+    accountDeletion,
+    sessionManager: new SessionManager(context, accountDeletion),
+  };
 }

@@ -4,9 +4,16 @@ import { revokeSession, type SessionTokens } from '@/api/auth';
 import { NewerFormatError } from '@/storage/document';
 import { SerialQueue } from '@/storage/serialQueue';
 import { readSessionRecord, writeSessionRecord } from '@/storage/sessionRecord';
+import { StorageWriteError } from '@/store/userDataStore';
 
 import type { AppContext } from './context';
-import { closeUserSession, openUserSession, type UserSession } from './userSession';
+import type { AccountDeletion } from './deletion/accountDeletion';
+import {
+  closeUserSession,
+  openUserSession,
+  stopUserSession,
+  type UserSession,
+} from './userSession';
 
 export type SessionState =
   | { status: 'loading' }
@@ -19,7 +26,10 @@ export class SessionManager {
   readonly state = createStore<SessionState>(() => ({ status: 'loading' }));
   private readonly transitionQueue = new SerialQueue();
 
-  constructor(private readonly context: AppContext) {}
+  constructor(
+    private readonly context: AppContext,
+    private readonly accountDeletion: AccountDeletion,
+  ) {}
 
   /** Opens the diary of the last user without waiting for the keychain or the network. */
   restoreSession(): Promise<void> {
@@ -45,9 +55,12 @@ export class SessionManager {
         return;
       }
       await this.closeCurrentSession();
+      // The new session replaces the record and the tokens from which a wipe resumes.
+      await this.accountDeletion.completeWipe();
       const userSession = await openUserSession(this.context, tokens.user_id, tokens);
       await writeSessionRecord(this.context.dependencies.storage, { userId: tokens.user_id });
       this.setState({ status: 'signedIn', userSession });
+      this.accountDeletion.requests.dismissOutcome();
     });
   }
 
@@ -63,6 +76,28 @@ export class SessionManager {
     });
   }
 
+  /**
+   * Signs out, wipes the user's data from the phone and requests its deletion on the server,
+   * offline too. It rejects only if nothing has changed; `AccountDeletion` reports the rest.
+   */
+  deleteUserData(): Promise<void> {
+    return this.transitionQueue.runTask(async () => {
+      const userSession = this.findUserSession();
+      if (userSession === null) {
+        return;
+      }
+      const record = { userId: null, deletedUserId: userSession.userId };
+      await writeSessionRecord(this.context.dependencies.storage, record).catch(
+        (error: unknown) => {
+          throw new StorageWriteError(`Storage rejected the session record: ${String(error)}`);
+        },
+      );
+      this.setState({ status: 'signedOut' });
+      await stopUserSession(userSession);
+      await this.accountDeletion.startWipe(userSession.userId, userSession.tokenManager);
+    });
+  }
+
   private async readStoredState(): Promise<SessionState> {
     const { dependencies } = this.context;
     const record = await readSessionRecord(dependencies.storage);
@@ -72,9 +107,11 @@ export class SessionManager {
         userSession: await openUserSession(this.context, record.userId),
       };
     }
-    // The iOS keychain survives an uninstall, and a sign-out can be interrupted.
+    // The iOS keychain survives an uninstall, and a sign-out or deletion can be interrupted.
     await Promise.allSettled([
-      dependencies.tokenStore.deleteToken('session'),
+      record?.deletedUserId
+        ? this.accountDeletion.resumeWipe(record.deletedUserId)
+        : dependencies.tokenStore.deleteToken('session'),
       dependencies.notifier.cancelAllNotifications(),
       dependencies.temporaryFileStore.deleteAllFiles(),
     ]);

@@ -49,15 +49,19 @@ export async function openUserSession(
   };
 }
 
-/** Removes the tokens, notifications and temporary files of `session`. Its stored data remains. */
-export async function closeUserSession(session: UserSession): Promise<void> {
+/** Ends the work of `session`, and removes its notifications and temporary files. */
+export async function stopUserSession(session: UserSession): Promise<void> {
   session.uploadQueue.close();
   // One failed step must not prevent the others.
   await Promise.allSettled([
     session.dataStore.close(),
-    session.tokenManager.close(),
     session.queryClient.cancelQueries(),
     session.notificationScheduler.close(),
     session.dependencies.temporaryFileStore.deleteAllFiles(),
   ]);
+}
+
+/** Stops `session` and removes its tokens. Its stored data remains. */
+export async function closeUserSession(session: UserSession): Promise<void> {
+  await Promise.allSettled([stopUserSession(session), session.tokenManager.close()]);
 }

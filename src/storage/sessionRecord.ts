@@ -6,7 +6,11 @@ import { readDocument, writeDocument } from './document';
 
 const SESSION_RECORD_KEY = 'installation/session';
 
-const sessionRecordSchema = v.object({ userId: v.string().nullable() });
+const sessionRecordSchema = v.object({
+  userId: v.string().nullable(),
+  /** Present from the user's confirmation of a deletion until her data has left the phone. */
+  deletedUserId: v.string().optional(),
+});
 
 /** Names the user whose diary opens at launch. It is absent only on a new installation. */
 export type SessionRecord = v.Infer<typeof sessionRecordSchema>;

@@ -1,7 +1,7 @@
 import type { Account } from '@/api/account';
 import type { LocalDate } from '@/domain/localDate';
 import {
-  hasPlacement,
+  isSamePlacement,
   listChangedDates,
   type Placement,
   STUDY_CONSENT_VERSION,
@@ -45,7 +45,7 @@ export function queueStudyChanges(
   if (study === null) {
     return {};
   }
-  if (!hasPlacement(profile, study)) {
+  if (!isSamePlacement(profile, study)) {
     return queueWithdrawal(data, {
       ...metadata,
       kind: 'withdrawal',
@@ -89,7 +89,7 @@ export function applyServerParticipation(data: UserData, account: Account): Part
     return {};
   }
   const placement = findServerParticipation(account);
-  if (placement !== null && hasPlacement(data.profile, placement)) {
+  if (placement !== null && isSamePlacement(data.study ?? data.profile, placement)) {
     return data.study === null ? { study: { ...placement, syncedLevels: {} } } : {};
   }
   return data.study === null
