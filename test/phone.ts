@@ -65,7 +65,11 @@ export async function createPhone({
   };
   if (isSignedIn) {
     const sampleData = createSampleUserData({ today: now.slice(0, 10), dayNumber, entryCount });
-    await installUser(phone, createFakeTokens(USER.id), { ...sampleData, ...data });
+    await installUser(phone, createFakeTokens(USER.id), {
+      ...sampleData,
+      dismissedPrompts: ['studyInvitation'],
+      ...data,
+    });
   }
   return phone;
 }

@@ -34,7 +34,11 @@ export class AppDriver {
   async launchAsUser({ dayNumber, entryCount = 0, getOverrides }: UserOptions) {
     const account = await createAccount(this.page.request);
     const sampleData = createSampleUserData({ today: this.today, dayNumber, entryCount });
-    const data = { ...sampleData, ...getOverrides?.(sampleData) };
+    const data = {
+      ...sampleData,
+      dismissedPrompts: ['studyInvitation'],
+      ...getOverrides?.(sampleData),
+    };
     const phone = { storage: new FakeStorage(), tokenStore: new FakeTokenStore() };
     await installUser(phone, account.tokens, data);
     const tokenItems = [...phone.tokenStore.values].map(([name, value]) => [

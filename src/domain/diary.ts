@@ -3,6 +3,7 @@ import {
   getMonthKey,
   getRangeLength,
   isDateInRange,
+  listMonthKeys,
   type LocalDate,
   type MonthKey,
 } from './localDate';
@@ -88,15 +89,24 @@ export function listAllEntries(diary: Diary): DiaryEntry[] {
     .flatMap((monthKey) => diary[monthKey] ?? []);
 }
 
+/** Returns the entries within `range` by month. Only its first and last month need filtering. */
+function listEntriesByMonth(diary: Diary, range: DateRange): (readonly DiaryEntry[])[] {
+  return listMonthKeys(range).map((monthKey, index, monthKeys) => {
+    const monthEntries = diary[monthKey] ?? [];
+    const isInnerMonth = index > 0 && index < monthKeys.length - 1;
+    return isInnerMonth
+      ? monthEntries
+      : monthEntries.filter(({ date }) => isDateInRange(date, range));
+  });
+}
+
 /** Returns the entries within `range`, oldest first. */
 export function listEntries(diary: Diary, range: DateRange): DiaryEntry[] {
-  const firstMonthKey = getMonthKey(range.startDate);
-  const lastMonthKey = getMonthKey(range.endDate);
-  return Object.keys(diary)
-    .filter((monthKey) => monthKey >= firstMonthKey && monthKey <= lastMonthKey)
-    .sort()
-    .flatMap((monthKey) => diary[monthKey] ?? [])
-    .filter((entry) => isDateInRange(entry.date, range));
+  return listEntriesByMonth(diary, range).flat();
+}
+
+export function countEntries(diary: Diary, range: DateRange): number {
+  return listEntriesByMonth(diary, range).reduce((sum, entries) => sum + entries.length, 0);
 }
 
 /** Counts the days of `range` by state. The four counts add up to the length of the range. */

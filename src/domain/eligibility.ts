@@ -1,5 +1,5 @@
 import { BASELINE_DAY_COUNT, getBaselineRange, getDayNumber } from './dayNumber';
-import { type Diary, listEntries } from './diary';
+import { countEntries, type Diary } from './diary';
 import { intersectRanges, type LocalDate } from './localDate';
 import { isSupportedDevice, type PlacedProfile } from './profile';
 
@@ -26,7 +26,7 @@ export function getEligibility(
     startDate: placementDate,
     endDate: today,
   });
-  const baselineEntryCount = listEntries(diary, elapsedBaseline).length;
+  const baselineEntryCount = countEntries(diary, elapsedBaseline);
   const hasCompletedBaseline = dayNumber >= BASELINE_DAY_COUNT;
   const hasEnoughEntries = baselineEntryCount >= REQUIRED_ENTRY_COUNT;
   const hasSupportedDevice = isSupportedDevice(deviceType);

@@ -21,3 +21,23 @@ export function buildHatchPath({ x, y, width, height }: Rectangle): string {
   }
   return path;
 }
+
+const CORNER_RADIUS = 4;
+
+/** Moves each edge inwards by `inset`, at most to the centre. */
+export function insetRectangle({ x, y, width, height }: Rectangle, inset: number): Rectangle {
+  const insetX = Math.min(inset, width / 2);
+  const insetY = Math.min(inset, height / 2);
+  return { x: x + insetX, y: y + insetY, width: width - 2 * insetX, height: height - 2 * insetY };
+}
+
+/** Returns the SVG path of a bar with rounded corners. */
+export function buildRoundedRectanglePath({ x, y, width, height }: Rectangle): string {
+  const radius = Math.min(CORNER_RADIUS, width / 2, height / 2);
+  const arc = `a${radius} ${radius} 0 0 1`;
+  return (
+    `M${x + radius} ${y}H${x + width - radius}${arc} ${radius} ${radius}` +
+    `V${y + height - radius}${arc} ${-radius} ${radius}` +
+    `H${x + radius}${arc} ${-radius} ${-radius}V${y + radius}${arc} ${radius} ${-radius}z`
+  );
+}

@@ -61,6 +61,19 @@ export function getMonthRange(monthKey: MonthKey): DateRange {
   return { startDate, endDate: addDays(addMonths(startDate, 1), -1) };
 }
 
+function toMonthIndex(date: LocalDate): number {
+  return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
+}
+
+/** Returns the months from that of `startDate` to that of `endDate`. */
+export function listMonthKeys({ startDate, endDate }: DateRange): MonthKey[] {
+  const monthKeys = [];
+  for (let index = toMonthIndex(startDate); index <= toMonthIndex(endDate); index += 1) {
+    monthKeys.push(`${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`);
+  }
+  return monthKeys;
+}
+
 export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
   return first < second ? first : second;
 }

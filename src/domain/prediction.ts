@@ -1,4 +1,5 @@
 import { BASELINE_DAY_COUNT } from './dayNumber';
+import { countDays, type Diary, getBleedingSpottingCount } from './diary';
 import type { LocalDate } from './localDate';
 import type { DeviceType, Profile } from './profile';
 import { type DiaryWindow, getWindow, getWindowNumber } from './windows';
@@ -11,6 +12,10 @@ export const BLEEDING_PROFILES = [
 export type BleedingProfile = (typeof BLEEDING_PROFILES)[number];
 
 export const FORECAST_WINDOW_COUNT = 6;
+export const LAST_FORECAST_DAY = 270;
+
+const CHECK_ADVICE_DAY_COUNT = 15;
+const CHECK_ADVICE_INCREASE = 5;
 
 /** Bleeding-or-spotting days in one window: the median and the likely range. */
 export interface DayCountEstimate {
@@ -49,4 +54,17 @@ export function listForecastWindows({ placementDate, estimates }: Prediction): F
     ...getWindow(placementDate, firstWindowNumber + index),
     ...estimate,
   }));
+}
+
+/**
+ * Returns the bleeding-or-spotting days of window 3 if they call for a check whatever the forecast
+ * says: at least 15, or at least 5 more than in window 2. Otherwise returns `null`.
+ */
+export function getCheckAdviceDayCount(diary: Diary, placementDate: LocalDate): number | null {
+  const countWindow = (windowNumber: number) =>
+    getBleedingSpottingCount(countDays(diary, getWindow(placementDate, windowNumber)));
+  const dayCount = countWindow(3);
+  const needsCheck =
+    dayCount >= CHECK_ADVICE_DAY_COUNT || dayCount - countWindow(2) >= CHECK_ADVICE_INCREASE;
+  return needsCheck ? dayCount : null;
 }

@@ -77,7 +77,7 @@ export const prediction: typeof english = {
       'Spitzname, Notizen und Erinnerungen bleiben auf diesem Handy. Du kannst im Profil jederzeit widerrufen; der Server löscht die Daten dann.',
     pastForecast: 'Die Prognose gilt für die Tage 91–270. Bei dir sind sie alle schon vorbei.',
     agreement: 'Ich willige ein, dass Ebba diese Gesundheitsdaten für meine Prognose verwendet.',
-    offline: 'Es wurde nichts gesendet. Schalte die Prognose frei, wenn du wieder online bist.',
+    offline: 'Versuche es erneut, wenn du online bist.',
     unlock: 'Freischalten',
   },
   pending: {

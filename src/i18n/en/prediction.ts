@@ -74,7 +74,7 @@ export const prediction = {
     pastForecast:
       'The forecast covers days 91–270. For you, all of those days have already passed.',
     agreement: 'I agree that Ebba uses this health data to work out my prediction.',
-    offline: 'Nothing has been sent. Unlock when you are back online.',
+    offline: 'Try again when you are back online.',
     unlock: 'Unlock',
   },
   pending: {

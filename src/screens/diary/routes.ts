@@ -1,7 +1,9 @@
+import type { BackfillScope } from '@/domain/missedDays';
+
 import { BackfillScreen } from './BackfillScreen';
 
 export type DiaryParamList = {
-  Backfill: undefined;
+  Backfill: { scope: BackfillScope };
 };
 
 export const diaryScreens = {
