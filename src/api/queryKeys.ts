@@ -1,5 +1,7 @@
 export const queryKeys = {
   account: ['account'],
+  savedReports: ['savedReports'],
+  getSavedReportKey: (reportId: string) => ['savedReport', reportId],
   getContentKey: (resource: 'faq' | 'gems' | 'videos', language: string) => [
     'content',
     resource,

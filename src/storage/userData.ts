@@ -8,7 +8,6 @@ import { predictionSchema } from './schemas/prediction';
 import { createEnumSchema, timestampSchema } from './schemas/primitives';
 import { profileSchema } from './schemas/profile';
 import { reminderSchema } from './schemas/reminder';
-import { savedReportSchema } from './schemas/savedReport';
 import { settingsSchema } from './schemas/settings';
 import { studySchema } from './schemas/study';
 import { uploadSchema } from './schemas/upload';
@@ -22,7 +21,6 @@ export const userDataSchema = v.object({
   /** Id of the prediction request whose result this phone has not stored yet. */
   predictionRequestId: v.string().nullable(),
   reminders: v.array(reminderSchema),
-  savedReports: v.array(savedReportSchema),
   settings: settingsSchema,
   dismissedPrompts: v.array(createEnumSchema(ONE_TIME_PROMPTS)),
   lastExportedAt: timestampSchema.nullable(),
@@ -30,7 +28,7 @@ export const userDataSchema = v.object({
   uploads: v.array(uploadSchema),
 });
 
-/** Everything that the phone stores for one user, apart from caches. */
+/** Everything that the phone stores for one user, apart from saved reports and caches. */
 export type UserData = v.Infer<typeof userDataSchema>;
 
 export const EMPTY_USER_DATA: UserData = {
@@ -39,7 +37,6 @@ export const EMPTY_USER_DATA: UserData = {
   prediction: null,
   predictionRequestId: null,
   reminders: [],
-  savedReports: [],
   settings: DEFAULT_SETTINGS,
   dismissedPrompts: [],
   lastExportedAt: null,

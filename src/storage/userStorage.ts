@@ -30,7 +30,8 @@ function decodeDocuments(prefix: string, storedValues: Record<string, string | n
 
 /** Maps the data of one user to storage keys: one per property and one per diary month. */
 export class UserStorage {
-  private readonly userPrefix: string;
+  /** `deleteAllData` removes every key with this prefix. */
+  readonly userPrefix: string;
   private readonly dataPrefix: string;
   private readonly diaryPrefix: string;
   private readonly cachePrefix: string;

@@ -9,6 +9,10 @@ export type UserDataUpdate = (data: UserData) => Partial<UserData>;
 
 export class StorageWriteError extends Error {}
 
+function throwWriteError(error: unknown): never {
+  throw new StorageWriteError(`Storage rejected the write: ${String(error)}`);
+}
+
 function applyUpdate(data: UserData, update: UserDataUpdate): UserData {
   return { ...data, ...update(data) };
 }
@@ -36,12 +40,16 @@ export class UserDataStore {
    * is rolled back and the promise rejects with `StorageWriteError`.
    */
   async updateData(update: UserDataUpdate): Promise<void> {
-    if (this.isClosed) {
-      throw new StorageWriteError('updateData was called after close');
-    }
+    this.assertOpen();
     this.optimistic.setState(update);
     this.pendingUpdates.push(update);
     await this.writeQueue.runTask(() => this.writeUpdate(update));
+  }
+
+  /** Runs a write outside `UserData` in the same queue. A failure becomes `StorageWriteError`. */
+  async runWriteTask(task: () => Promise<void>): Promise<void> {
+    this.assertOpen();
+    await this.writeQueue.runTask(task).catch(throwWriteError);
   }
 
   /** Does nothing after `close`, so that a delayed cache write cannot follow a deletion. */
@@ -57,13 +65,17 @@ export class UserDataStore {
     return this.writeQueue.waitUntilIdle();
   }
 
+  private assertOpen(): void {
+    if (this.isClosed) {
+      throw new StorageWriteError('The store is closed');
+    }
+  }
+
   private async writeUpdate(update: UserDataUpdate): Promise<void> {
     try {
       const previous = this.saved.getState();
       const next = applyUpdate(previous, update);
-      await this.userStorage.writeChanges(previous, next).catch((error: unknown) => {
-        throw new StorageWriteError(`Storage rejected the update: ${String(error)}`);
-      });
+      await this.userStorage.writeChanges(previous, next).catch(throwWriteError);
       this.saved.setState(next, true);
     } finally {
       this.pendingUpdates.shift();

@@ -14,6 +14,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/useLayout';
+import { useSheetRegistration } from '@/hooks/useOpenSheets';
 import { radii, shadows, spacing } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
 
@@ -41,6 +42,7 @@ export function Sheet({ label, onClose, children }: SheetProps) {
   const { colors, animation } = useAppTheme();
   const insets = useSafeAreaInsets();
   const [progress] = useState(() => new Animated.Value(0));
+  useSheetRegistration();
 
   useEffect(() => {
     Animated.timing(progress, {
