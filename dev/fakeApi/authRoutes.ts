@@ -1,17 +1,19 @@
 import { v4 as createUuid } from 'uuid';
 
+import { normalizeAccessCode, normalizeEmail } from '@/domain/credentials';
+
 import samples from '../sample-accounts.json';
 import { type FakeRoutes, type FakeUser, Refusal, type Schemas } from './types';
 import { createFakeTokens, createFakeUser, requireTokenOwner } from './users';
 
 function isValidCode({ code, country }: Schemas['CodeCheckRequest']): boolean {
   return (
-    code.trim().toUpperCase() === samples.accessCode.code && country === samples.accessCode.country
+    normalizeAccessCode(code) === samples.accessCode.code && country === samples.accessCode.country
   );
 }
 
 function findUserByEmail(users: FakeUser[], email: string): FakeUser | undefined {
-  return users.find(({ records }) => records.email === email.trim().toLowerCase());
+  return users.find(({ records }) => records.email === normalizeEmail(email));
 }
 
 export const authRoutes: FakeRoutes = {
@@ -19,12 +21,12 @@ export const authRoutes: FakeRoutes = {
 
   'POST /auth/signup': ({ body, users }) => {
     if (!isValidCode(body)) {
-      throw new Refusal(400, 'code_not_recognised');
+      throw new Refusal(403, 'code_not_recognised');
     }
     if (findUserByEmail(users, body.email)) {
-      throw new Refusal(400, 'email_taken');
+      throw new Refusal(409, 'email_taken');
     }
-    const user = createFakeUser(createUuid(), body.email.trim().toLowerCase(), body.password);
+    const user = createFakeUser(createUuid(), normalizeEmail(body.email), body.password);
     users.push(user);
     return createFakeTokens(user.records.id);
   },

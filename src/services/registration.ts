@@ -9,16 +9,20 @@ export interface AccessCode {
   country: Country;
 }
 
-/** Returns whether the server recognised `accessCode` and reserved one use of it. */
+export class UnrecognisedCodeError extends Error {}
+
+/** Reserves one use of `accessCode`, or rejects with `UnrecognisedCodeError`. */
 export async function reserveAccessCode(
   { dependencies, publicClient }: AppServices,
   accessCode: AccessCode,
-): Promise<boolean> {
+): Promise<void> {
   const status = await checkAccessCode(publicClient, {
     ...accessCode,
     reservation_id: await getOrCreateReservationId(dependencies.storage),
   });
-  return status === 'valid';
+  if (status !== 'valid') {
+    throw new UnrecognisedCodeError(`The access code has the status ${status}`);
+  }
 }
 
 /** Signs up and starts the session. Repeating the call after a failure creates no second account. */

@@ -40,9 +40,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         throw new Error('country must not be null after validation');
       }
       const accessCode = { country, code: normalizeAccessCode(code) };
-      if (!(await reserveAccessCode(services, accessCode))) {
-        return { code: 'codeNotRecognised' };
-      }
+      await reserveAccessCode(services, accessCode);
       if (navigation.isFocused()) {
         navigation.navigate('SignUp', accessCode);
       }

@@ -6,32 +6,36 @@ import { ApiError } from '@/api/errors';
 import { type ErrorKeys, translateErrors } from '@/components/formErrors';
 import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from '@/domain/credentials';
 import type { auth } from '@/i18n/en/auth';
+import { UnrecognisedCodeError } from '@/services/registration';
 
 type AuthErrorKey = keyof typeof auth.errors;
-type AuthErrorKeys<Values> = ErrorKeys<Values, AuthErrorKey>;
+
+function findRefusedField(error: unknown): { name: string; errorKey: AuthErrorKey } | null {
+  if (error instanceof UnrecognisedCodeError) {
+    return { name: 'code', errorKey: 'codeNotRecognised' };
+  }
+  if (!(error instanceof ApiError)) {
+    return null;
+  }
+  if (error.code === 'invalid_credentials') {
+    return { name: 'password', errorKey: 'credentialsInvalid' };
+  }
+  if (error.code === 'email_taken') {
+    return { name: 'email', errorKey: 'emailTaken' };
+  }
+  if (error.fields.email) {
+    return { name: 'email', errorKey: 'emailInvalid' };
+  }
+  if (error.fields.password?.includes('password_too_common')) {
+    return { name: 'password', errorKey: 'passwordTooCommon' };
+  }
+  return null;
+}
 
 interface AuthFormOptions<Values> {
   initialValues: Values;
-  validateValues: (values: Values) => AuthErrorKeys<NoInfer<Values>>;
-  /** Can resolve with field errors, for a refusal that has a success status. */
-  sendRequest: (values: Values) => Promise<AuthErrorKeys<NoInfer<Values>> | undefined>;
-}
-
-/** Returns the credential field that the server refused, or `null` if `error` names none. */
-function findRefusedField({ code, fields }: ApiError): { name: string; key: AuthErrorKey } | null {
-  if (code === 'invalid_credentials') {
-    return { name: 'password', key: 'credentialsInvalid' };
-  }
-  if (code === 'email_taken') {
-    return { name: 'email', key: 'emailTaken' };
-  }
-  if (fields.email) {
-    return { name: 'email', key: 'emailInvalid' };
-  }
-  if (fields.password?.includes('password_too_common')) {
-    return { name: 'password', key: 'passwordTooCommon' };
-  }
-  return null;
+  validateValues: (values: Values) => ErrorKeys<NoInfer<Values>, AuthErrorKey>;
+  sendRequest: (values: Values) => Promise<void>;
 }
 
 /** A form that sends one request. A failure that belongs to no field becomes `requestError`. */
@@ -42,7 +46,6 @@ export function useAuthForm<Values extends FormikValues>({
 }: AuthFormOptions<Values>) {
   const { t } = useTranslation();
   const [requestError, setRequestError] = useState<unknown>(null);
-
   const translateKey = (key: AuthErrorKey) =>
     t(`auth.errors.${key}`, { minLength: PASSWORD_MIN_LENGTH, maxLength: PASSWORD_MAX_LENGTH });
 
@@ -51,17 +54,14 @@ export function useAuthForm<Values extends FormikValues>({
     // Validation on blur would clear the server's field errors.
     validateOnBlur: false,
     validate: (values) => translateErrors(validateValues(values), translateKey),
-    onSubmit: async (values, { setErrors, setFieldError }) => {
+    onSubmit: async (values, { setFieldError }) => {
       setRequestError(null);
       try {
-        const errorKeys = await sendRequest(values);
-        if (errorKeys) {
-          setErrors(translateErrors(errorKeys, translateKey));
-        }
+        await sendRequest(values);
       } catch (error) {
-        const refusedField = error instanceof ApiError ? findRefusedField(error) : null;
+        const refusedField = findRefusedField(error);
         if (refusedField) {
-          setFieldError(refusedField.name, translateKey(refusedField.key));
+          setFieldError(refusedField.name, translateKey(refusedField.errorKey));
         } else {
           setRequestError(error);
         }
