@@ -36,7 +36,8 @@ export interface WithdrawalUpload extends UploadMetadata {
   textVersion: string;
 }
 
-export type Upload = FeedbackUpload | StudyJoinUpload | StudySyncUpload | WithdrawalUpload;
+export type DiscardableUpload = FeedbackUpload | StudyJoinUpload | StudySyncUpload;
+export type Upload = DiscardableUpload | WithdrawalUpload;
 
 export function getConsentKind(upload: Upload): ConsentKind {
   switch (upload.kind) {

@@ -1,6 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { queryKeys } from '@/api/queryKeys';
+import { saveAccountRecords } from '@/services/accountRecords';
 import { PERSISTED_QUERY_META } from '@/services/queryCache';
 
 import { useUserSession } from './useServices';
@@ -13,4 +14,9 @@ export function useAccount() {
     queryFn: () => uploadQueue.refreshAccount(),
     meta: PERSISTED_QUERY_META,
   });
+}
+
+export function useRecordsDownload() {
+  const session = useUserSession();
+  return useMutation({ mutationFn: () => saveAccountRecords(session) });
 }

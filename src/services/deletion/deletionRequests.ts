@@ -73,14 +73,9 @@ export class DeletionRequests {
     return 'confirmed';
   }
 
-  /** An unreadable entry counts as empty, because its Keystore key can be lost for good. */
   private async readCredentials(): Promise<Credential[]> {
-    try {
-      const storedValue = await this.context.dependencies.tokenStore.readToken('deletion');
-      return credentialsSchema.parse(JSON.parse(storedValue ?? '[]'));
-    } catch {
-      return [];
-    }
+    const storedValue = await this.context.dependencies.tokenStore.readToken('deletion');
+    return credentialsSchema.parse(JSON.parse(storedValue ?? '[]'));
   }
 
   private deleteCredentials(refreshTokens: string[]): Promise<void> {
@@ -92,7 +87,8 @@ export class DeletionRequests {
   private updateCredentials(update: (credentials: Credential[]) => Credential[]): Promise<void> {
     const { tokenStore } = this.context.dependencies;
     return this.keychainQueue.runTask(async () => {
-      const credentials = update(await this.readCredentials());
+      // An entry whose Keystore key is lost stays unreadable, and must not block a new request.
+      const credentials = update(await this.readCredentials().catch(() => []));
       await (credentials.length > 0
         ? tokenStore.writeToken('deletion', JSON.stringify(credentials))
         : tokenStore.deleteToken('deletion'));

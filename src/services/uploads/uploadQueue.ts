@@ -7,10 +7,10 @@ import { type Feedback, FEEDBACK_CONSENT_VERSION } from '@/domain/feedback';
 import type { Placement } from '@/domain/study';
 import {
   type ConsentKind,
+  type DiscardableUpload,
   findNextUpload,
   type Upload,
   type UploadMetadata,
-  type WithdrawalUpload,
 } from '@/domain/upload';
 import { getTimestamp } from '@/platform/clock';
 import { SerialQueue } from '@/storage/serialQueue';
@@ -84,7 +84,7 @@ export class UploadQueue {
   }
 
   /** Discarding a join withdraws it, because the server may have received it. */
-  discardUpload(upload: Exclude<Upload, WithdrawalUpload>): Promise<void> {
+  discardUpload(upload: DiscardableUpload): Promise<void> {
     return upload.kind === 'studyJoin'
       ? this.withdrawConsent('study', upload.textVersion)
       : this.updateAndSend((data) => removeUpload(data, upload, data.diary));

@@ -1,0 +1,27 @@
+import { useLayout } from '@/hooks/useLayout';
+
+import { IconTile } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface DetailRowProps {
+  icon: string;
+  title: string;
+  caption: string;
+}
+
+/** One fact in a sheet. Unlike `ListRow`, it has no padding and no action. */
+export function DetailRow({ icon, title, caption }: DetailRowProps) {
+  const { hasLargeText } = useLayout();
+  return (
+    <Row gap="md">
+      {!hasLargeText && <IconTile path={icon} />}
+      <Column fill>
+        <Text variant="titleSmall">{title}</Text>
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {caption}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

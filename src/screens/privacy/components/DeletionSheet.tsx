@@ -1,0 +1,78 @@
+import { mdiCellphone, mdiCloudOffOutline, mdiCloudOutline, mdiTrashCanOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { TitledSheet } from '@/components/ui/Sheet';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useDataDeletion } from '@/hooks/useDeletion';
+import { useIsOnline } from '@/hooks/useDeviceState';
+import { useIsSignInRequired } from '@/hooks/useServices';
+
+export function DeletionSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const isSignInRequired = useIsSignInRequired();
+  const deletion = useDataDeletion();
+
+  function openScreen(name: 'Export' | 'SignIn'): void {
+    onClose();
+    navigation.navigate(name);
+  }
+
+  return (
+    <TitledSheet
+      title={t('privacy.deletion.title')}
+      subtitle={t('privacy.deletion.message')}
+      onClose={onClose}
+      footer={
+        <Column gap="sm">
+          <ErrorBanner error={deletion.error} />
+          <Button
+            variant="tonal"
+            label={t('privacy.deletion.exportFirst')}
+            onPress={() => openScreen('Export')}
+          />
+          <Button
+            variant="destructive"
+            icon={mdiTrashCanOutline}
+            label={t(`privacy.deletion.${isSignInRequired ? 'confirmPhoneOnly' : 'confirm'}`)}
+            isBusy={deletion.isPending}
+            onPress={deletion.mutate}
+          />
+          <Button variant="text" label={t('common.actions.cancel')} onPress={onClose} />
+        </Column>
+      }
+    >
+      <DetailRow
+        icon={mdiCellphone}
+        title={t('privacy.deletion.phoneTitle')}
+        caption={t('privacy.deletion.phoneCaption')}
+      />
+      {isSignInRequired ? (
+        <Banner
+          tone="warning"
+          message={t('privacy.deletion.signInRequired')}
+          action={{ label: t('common.actions.signIn'), onPress: () => openScreen('SignIn') }}
+        />
+      ) : (
+        <DetailRow
+          icon={mdiCloudOutline}
+          title={t('privacy.deletion.serverTitle')}
+          caption={t('privacy.deletion.serverCaption')}
+        />
+      )}
+      {!isOnline && !isSignInRequired && (
+        <Banner tone="neutral" icon={mdiCloudOffOutline} message={t('privacy.deletion.offline')} />
+      )}
+      <Text variant="bodySmall" color="textMuted">
+        {t('privacy.deletion.keptFiles')}
+      </Text>
+    </TitledSheet>
+  );
+}
