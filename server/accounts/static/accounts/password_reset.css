@@ -43,7 +43,7 @@ body {
   min-height: 100dvh;
   background: linear-gradient(var(--primary-container), var(--background) 240px);
   color: var(--on-surface);
-  font-family: Roboto, system-ui, sans-serif;
+  font-family: Roboto, Helvetica, Arial, sans-serif;
   font-size: 1.0625rem;
   line-height: 1.5;
 }
