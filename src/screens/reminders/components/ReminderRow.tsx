@@ -1,0 +1,74 @@
+import { mdiChevronRight } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { LocalDate } from '@/domain/localDate';
+import { findPreviousDate, type Reminder } from '@/domain/reminder';
+import { useDeviceState, useToday } from '@/hooks/useDeviceState';
+import { useLayout } from '@/hooks/useLayout';
+import { useDateFormatter } from '@/hooks/useServices';
+import { spacing } from '@/theme/metrics';
+
+import { formatDistance } from '../formatDistance';
+import { DateTile } from './DateTile';
+
+interface ReminderRowProps {
+  reminder: Reminder;
+  /** The date of the occurrence to show. */
+  date: LocalDate;
+}
+
+export function ReminderRow({ reminder, date }: ReminderRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatTime } = useDateFormatter();
+  const { hasLargeText } = useLayout();
+  const today = useToday();
+  const previousDate = useDeviceState((currentTime) => findPreviousDate(reminder, currentTime));
+  const tone = date === previousDate ? 'neutral' : 'primary';
+  const isRepeating = reminder.repeat !== 'none';
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('ReminderForm', { reminderId: reminder.id })}
+      style={styles.row}
+    >
+      {!hasLargeText && <DateTile date={date} tone={tone} />}
+      <Column fill>
+        <Text variant="titleSmall">{reminder.title}</Text>
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {t('reminders.form.dateTime', {
+            date: formatDate(date, 'long'),
+            time: formatTime(reminder.time),
+          })}
+        </Text>
+        {isRepeating && previousDate !== null && (
+          <Text variant="bodySmall" color="textMuted">
+            {t('reminders.lastDue', { date: formatDate(previousDate, 'medium') })}
+          </Text>
+        )}
+        <Row wrap gap="xs" style={styles.badges}>
+          <Badge tone={tone} label={formatDistance(today, date, t)} />
+          {isRepeating && <Badge tone="neutral" label={t(`reminders.repeat.${reminder.repeat}`)} />}
+        </Row>
+      </Column>
+      <Icon path={mdiChevronRight} color="textMuted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  badges: { marginTop: spacing.xs },
+});
