@@ -2,10 +2,9 @@ import { mdiAmbulance, mdiCalendarClockOutline, mdiPhoneInTalkOutline } from '@m
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { DocumentSheet } from '@/components/DocumentSheet';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { TitledSheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/metrics';
@@ -50,17 +49,13 @@ function UrgencySection({ urgency, icon, tone }: (typeof URGENCY_TIERS)[number])
 export function MedicalHelpSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   return (
-    <TitledSheet
-      title={t('medicalHelp.title')}
-      onClose={onClose}
-      footer={<Button variant="tonal" label={t('common.actions.done')} onPress={onClose} />}
-    >
+    <DocumentSheet title={t('medicalHelp.title')} onClose={onClose}>
       <Text color="onSurfaceVariant">{t('medicalHelp.introduction')}</Text>
       {URGENCY_TIERS.map((tier) => (
         <UrgencySection key={tier.urgency} {...tier} />
       ))}
       <Text color="onSurfaceVariant">{t('medicalHelp.closing')}</Text>
-    </TitledSheet>
+    </DocumentSheet>
   );
 }
 

@@ -16,7 +16,10 @@ export const auth: typeof english = {
   welcome: {
     tagline: 'Deine Begleiterin im Alltag mit der Hormonspirale',
     features: {
-      diary: { title: 'Jeden Tag kurz eintragen', caption: 'Dein privates Blutungstagebuch' },
+      diary: {
+        title: 'Blutungen täglich eintragen',
+        caption: 'Dein privates Tagebuch, ein Tippen genügt',
+      },
       learn: {
         title: 'Deinen Körper verstehen',
         caption: 'Klare Antworten, kurze Videos und Tipps',
@@ -79,6 +82,6 @@ export const auth: typeof english = {
     passwordTooLong: 'Verwende höchstens {{maxLength}} Zeichen.',
     passwordTooCommon: 'Dieses Passwort ist zu leicht zu erraten. Wähle ein anderes.',
     credentialsInvalid: 'E-Mail oder Passwort stimmt nicht.',
-    agreementRequired: 'Setze hier ein Häkchen, um dein Konto zu erstellen.',
+    agreementRequired: 'Bitte bestätige das, um fortzufahren.',
   },
 };

@@ -2,7 +2,7 @@ import type { medicalHelp as english } from '../en/medicalHelp';
 
 export const medicalHelp: typeof english = {
   title: 'Wann du ärztliche Hilfe brauchst',
-  caption: 'Warnzeichen und wie dringend sie sind',
+  caption: 'Warnzeichen im Überblick',
   introduction:
     'Ernste Probleme mit der Spirale sind selten. Wenn du eines dieser Zeichen bemerkst, hol dir Hilfe – egal, was dein Tagebuch oder deine Prognose sagt.',
   emergency: {

@@ -20,7 +20,8 @@ export const profile: typeof english = {
   },
   notices: {
     dayNumber: 'Heute ist Tag {{dayNumber}}',
-    firstDay: 'Der Tag der Einlage ist Tag 1.',
+    baselineEnds: 'Tag 90 ist am {{date}}.',
+    baselineEnded: 'Tag 90 war am {{date}}.',
     notPlaced:
       'Du kannst dich schon einlesen und Erinnerungen anlegen. Dein Tagebuch beginnt, sobald die Spirale liegt.',
     otherDevice:

@@ -15,8 +15,8 @@ export const auth = {
     tagline: 'Your companion for life with a hormonal coil',
     features: {
       diary: {
-        title: 'Log each day in one tap',
-        caption: 'A private diary of spotting and bleeding',
+        title: 'Log spotting and bleeding',
+        caption: 'A private diary, one tap a day',
       },
       learn: { title: 'Understand your body', caption: 'Clear answers, short videos and tips' },
       prediction: { title: 'See what may come', caption: 'A six-month prediction after 90 days' },

@@ -5,7 +5,7 @@ export const medicalHelp = {
     'Serious problems with a coil are rare. If you notice one of these signs, act on it, whatever your diary or prediction says.',
   emergency: {
     title: 'Call emergency services',
-    advice: 'Dial 112. In the UK and Ireland, 999 works too.',
+    advice: 'Dial 112, or 999 in the UK and Ireland.',
     signs: [
       'Sudden or severe pain in your belly, above all if you also feel faint or sick, look pale, or have pain at the tip of your shoulder',
       'Bleeding that soaks more than one pad or tampon an hour',
@@ -16,7 +16,7 @@ export const medicalHelp = {
   },
   urgent: {
     title: 'Get care today',
-    advice: 'Call your doctor or the out-of-hours service now.',
+    advice: 'Call your doctor now, or the out-of-hours service if they are closed.',
     signs: [
       'Fever or strong pain in the first days after placement',
       'Pain or bleeding that gets worse after placement',

@@ -18,7 +18,8 @@ export const profile = {
   },
   notices: {
     dayNumber: 'Today is day {{dayNumber}}',
-    firstDay: 'The day of placement is day 1.',
+    baselineEnds: 'Your first 90 days end on {{date}}.',
+    baselineEnded: 'Your first 90 days ended on {{date}}.',
     notPlaced:
       'You can read up and set reminders now. Your diary starts once your coil is in place.',
     otherDevice:

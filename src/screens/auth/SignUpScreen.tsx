@@ -1,5 +1,5 @@
 import { FormikProvider } from 'formik';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -28,6 +28,7 @@ import { useAuthForm } from './useAuthForm';
 export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation();
   const services = useAppServices();
+  const emailInputRef = useRef<TextInput>(null);
   const passwordInputRef = useRef<TextInput>(null);
   const { form, requestError, submitForm } = useAuthForm({
     initialValues: { email: '', password: '', acceptsTerms: false, acceptsMedicalNotice: false },
@@ -43,11 +44,26 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
   });
   const goBack = () => navigation.goBack();
 
+  // On a small screen both fields are out of view of the submit button; focus scrolls to them.
+  const focusInvalidField = useEffectEvent(() => {
+    if (form.errors.email) {
+      emailInputRef.current?.focus();
+    } else if (form.errors.password) {
+      passwordInputRef.current?.focus();
+    }
+  });
+  useEffect(() => {
+    if (!form.isSubmitting) {
+      focusInvalidField();
+    }
+  }, [form.isSubmitting, form.submitCount]);
+
   return (
     <FormikProvider value={form}>
       <AuthLayout header={<BackHeader onBack={goBack} />}>
         <AuthTitle title={t('auth.signUp.title')} subtitle={t('auth.signUp.subtitle')} />
         <EmailField
+          ref={emailInputRef}
           returnKeyType="next"
           onSubmitEditing={() => passwordInputRef.current?.focus()}
         />

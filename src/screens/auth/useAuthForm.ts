@@ -1,6 +1,7 @@
 import { type FormikValues, useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ApiError } from '@/api/errors';
 import { type ErrorKeys, translateErrors } from '@/components/formErrors';
@@ -55,6 +56,7 @@ export function useAuthForm<Values extends FormikValues>({
     validateOnBlur: false,
     validate: (values) => translateErrors(validateValues(values), translateKey),
     onSubmit: async (values, { setFieldError }) => {
+      Keyboard.dismiss();
       setRequestError(null);
       try {
         await sendRequest(values);

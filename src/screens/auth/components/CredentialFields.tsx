@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { TextFieldProps } from '@/components/ui/TextField';
 
-export function EmailField(props: Pick<TextFieldProps, 'returnKeyType' | 'onSubmitEditing'>) {
+export function EmailField(
+  props: Pick<TextFieldProps, 'onSubmitEditing' | 'ref' | 'returnKeyType'>,
+) {
   const { t } = useTranslation();
   return (
     <FormTextField

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { TitledSheet } from '@/components/ui/Sheet';
+import { DocumentSheet } from '@/components/DocumentSheet';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { type LegalDocument, TERMS_VERSION } from '@/domain/legal';
@@ -14,11 +13,10 @@ interface LegalSheetProps {
 export function LegalSheet({ document, onClose }: LegalSheetProps) {
   const { t } = useTranslation();
   return (
-    <TitledSheet
+    <DocumentSheet
       title={t(`legal.${document}.title`)}
       subtitle={t('legal.version', { version: TERMS_VERSION })}
       onClose={onClose}
-      footer={<Button variant="tonal" label={t('common.actions.done')} onPress={onClose} />}
     >
       {t(`legal.${document}.sections`, { returnObjects: true }).map(({ heading, body }) => (
         <Column key={heading} gap="xs">
@@ -30,6 +28,6 @@ export function LegalSheet({ document, onClose }: LegalSheetProps) {
           </Text>
         </Column>
       ))}
-    </TitledSheet>
+    </DocumentSheet>
   );
 }

@@ -9,7 +9,8 @@ import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Column } from '@/components/ui/Stack';
 import type { TextFieldProps } from '@/components/ui/TextField';
-import { getDayNumber } from '@/domain/dayNumber';
+import { getBaselineRange, getDayNumber } from '@/domain/dayNumber';
+import type { LocalDate } from '@/domain/localDate';
 import {
   DEVICE_TYPES,
   type DeviceType,
@@ -33,6 +34,22 @@ export function NicknameField(props: Pick<TextFieldProps, 'onSubmitEditing' | 'r
       autoComplete="nickname"
       autoCorrect={false}
       {...props}
+    />
+  );
+}
+
+function DayNumberPreview({ placementDate }: { placementDate: LocalDate }) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const today = useToday();
+  const { endDate } = getBaselineRange(placementDate);
+  const notice = endDate < today ? 'baselineEnded' : 'baselineEnds';
+  return (
+    <Banner
+      tone="primary"
+      icon={mdiCalendarCheckOutline}
+      title={t('profile.notices.dayNumber', { dayNumber: getDayNumber(placementDate, today) })}
+      message={t(`profile.notices.${notice}`, { date: formatDate(endDate, 'medium') })}
     />
   );
 }
@@ -77,12 +94,7 @@ export function PlacementDateField({ isOptional = false }: { isOptional?: boolea
       )}
       {values.isNotPlaced && <Banner tone="primary" message={t('profile.notices.notPlaced')} />}
       {placementDate !== null && placementDate <= today && error === undefined && (
-        <Banner
-          tone="primary"
-          icon={mdiCalendarCheckOutline}
-          title={t('profile.notices.dayNumber', { dayNumber: getDayNumber(placementDate, today) })}
-          message={t('profile.notices.firstDay')}
-        />
+        <DayNumberPreview placementDate={placementDate} />
       )}
       <ExcludedEntriesNotice />
     </Column>
