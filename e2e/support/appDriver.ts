@@ -95,6 +95,14 @@ export class AppDriver {
     await this.page.getByRole('tab', { name, exact: true }).click();
   }
 
+  /** Goes from Home through the consent sheet to the Unlock button. */
+  async unlockPrediction() {
+    await this.pressButton(/Ready to unlock/);
+    await this.pressButton('Review and unlock');
+    await this.page.getByRole('checkbox').click();
+    await this.pressButton('Unlock');
+  }
+
   /** Opens the date or time field `label` and confirms `value`, as `yyyy-MM-dd` or `HH:mm`. */
   async pickValue(label: string, value: string) {
     await this.pressButton(new RegExp(`^${label},`));

@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: MARK_BORDER_WIDTH,
   },
-  tallTile: { gap: 2, minHeight: 76 },
+  tallTile: { justifyContent: 'flex-start', gap: 2, minHeight: 76, paddingVertical: 11 },
   compactTile: { flexDirection: 'row', gap: spacing.xs, minHeight: TOUCH_TARGET_SIZE },
   checkMark: { position: 'absolute', top: 5, right: 5 },
 });

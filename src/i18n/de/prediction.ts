@@ -2,6 +2,7 @@ import type { prediction as english } from '../en/prediction';
 
 export const prediction: typeof english = {
   title: 'Prognose',
+  scope: 'Deine Blutungen an den Tagen 91–270',
   profiles: {
     P1_mostly_absent: {
       name: 'Kaum oder keine Blutung',
@@ -21,9 +22,8 @@ export const prediction: typeof english = {
   },
   estimate_one: 'etwa {{count}} Tag, wahrscheinlich {{lowerBound}}–{{upperBound}}',
   estimate_other: 'etwa {{count}} Tage, wahrscheinlich {{lowerBound}}–{{upperBound}}',
-  pastEstimate_one: 'erwartet war etwa {{count}} Tag, wahrscheinlich {{lowerBound}}–{{upperBound}}',
-  pastEstimate_other:
-    'erwartet waren etwa {{count}} Tage, wahrscheinlich {{lowerBound}}–{{upperBound}}',
+  pastEstimate_one: 'erwartet war etwa {{count}} Tag ({{lowerBound}}–{{upperBound}})',
+  pastEstimate_other: 'erwartet waren etwa {{count}} Tage ({{lowerBound}}–{{upperBound}})',
   disclaimer:
     'Die Prognose ist eine statistische Schätzung aus veröffentlichten Studienzahlen. Sie ist nicht klinisch validiert, ist keine Diagnose und ersetzt keine ärztliche Beratung.',
   status: {

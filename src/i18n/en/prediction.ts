@@ -1,5 +1,6 @@
 export const prediction = {
   title: 'Prediction',
+  scope: 'Your bleeding forecast for days 91–270',
   profiles: {
     P1_mostly_absent: {
       name: 'Little or no bleeding',

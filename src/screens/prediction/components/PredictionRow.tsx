@@ -15,8 +15,8 @@ export function PredictionRow({ profile }: { profile: PlacedProfile }) {
     <RowGroup>
       <ListRow
         icon={mdiChartTimelineVariant}
-        title={t('prediction.title')}
-        caption={summary}
+        title={summary}
+        caption={t('prediction.scope')}
         onPress={() => navigation.navigate('Prediction')}
       />
     </RowGroup>
