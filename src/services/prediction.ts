@@ -11,9 +11,10 @@ import {
 } from '@/api/predictions';
 import { queryKeys } from '@/api/queryKeys';
 import { getBaselineRange } from '@/domain/dayNumber';
-import { listEntries } from '@/domain/diary';
+import { listDates } from '@/domain/localDate';
 import type { Prediction } from '@/domain/prediction';
 import { isPlaced } from '@/domain/profile';
+import { listDayLevels } from '@/domain/study';
 
 import type { UserContext } from './context';
 import type { UserSession } from './userSession';
@@ -56,12 +57,11 @@ async function sendPredictionRequest({
   if (profile === null || !isPlaced(profile)) {
     throw new Error('A prediction request requires a placementDate');
   }
-  const entries = listEntries(diary, getBaselineRange(profile.placementDate));
   await uploadDiary(httpClient, {
     purpose: 'prediction',
     placement_date: profile.placementDate,
     device_type: profile.deviceType,
-    entries: entries.map(({ date, level }) => ({ date, level })),
+    entries: listDayLevels(diary, listDates(getBaselineRange(profile.placementDate))),
     deleted_dates: [],
   });
   const { id } = await createPrediction(httpClient);

@@ -10,7 +10,7 @@ import { useCardContentWidth } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { LABEL_HEIGHT, WindowBars } from './WindowBars';
-import { describeWindow } from './windowText';
+import { describeWindow } from '@/i18n/windowText';
 
 const PLOT_HEIGHT = 176;
 const AXIS_WIDTH = 20;

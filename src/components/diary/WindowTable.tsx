@@ -15,7 +15,7 @@ import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ForecastMark } from './Legend';
-import { describeWindow, formatDayRange, formatEstimate } from './windowText';
+import { describeWindow, formatDayRange, formatEstimate } from '@/i18n/windowText';
 
 const COUNT_COLUMNS = ['bleeding', 'spotting', 'notRecorded'] as const;
 /** A timeline up to day 270 is shown whole. A longer one starts with its newest rows. */

@@ -69,8 +69,6 @@ export const prediction: typeof english = {
     title: 'Prognose freischalten',
     introduction:
       'Ebba sendet genau diese Daten verschlüsselt an den Server und speichert sie zu deinem Konto:',
-    placementDate: 'Das Datum der Einlage',
-    deviceType: 'Deinen Spiralentyp',
     entries: 'Datum und Stärke für die Tage 1–90',
     entriesCaption: '{{entryCount}} Einträge: keine, Schmierblutung oder Blutung',
     notSent:

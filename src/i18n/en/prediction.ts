@@ -66,8 +66,6 @@ export const prediction = {
     title: 'Unlock your prediction',
     introduction:
       'Ebba sends exactly this to its server, encrypted, and stores it with your account:',
-    placementDate: 'Your placement date',
-    deviceType: 'Your coil type',
     entries: 'Date and level for days 1–90',
     entriesCaption: '{{entryCount}} entries: none, spotting or bleeding',
     notSent:

@@ -18,13 +18,14 @@ import { NativeVideoView } from './VideoView';
 
 /** Call this once per process, before registering the root component. */
 export function createNativeDependencies(): Dependencies {
+  const storage = createAsyncStorage('ebba');
   return {
     apiTransport: createNetworkTransport(resolveBaseUrl(process.env.EBBA_API_URL, __DEV__)),
     clock: { getNow: Date.now, getTimeZone },
     connectivity: createNativeConnectivity(),
     initialWindowMetrics,
-    notifier: createNativeNotifier(),
-    storage: createAsyncStorage('ebba'),
+    notifier: createNativeNotifier(storage),
+    storage,
     tokenStore: nativeTokenStore,
     // Android remounts the app in the same process after a language change.
     get deviceLocale() {

@@ -1,13 +1,11 @@
-import { mdiCalendarOutline, mdiCardAccountDetailsOutline, mdiWaterOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { SharedItemList } from '@/components/SharedItemList';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { CheckboxRow } from '@/components/ui/ChoiceRows';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { TitledSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Eligibility } from '@/domain/eligibility';
@@ -15,7 +13,6 @@ import { LAST_FORECAST_DAY } from '@/domain/prediction';
 import type { PlacedProfile } from '@/domain/profile';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useUnlockMutation } from '@/hooks/usePrediction';
-import { useDateFormatter } from '@/hooks/useServices';
 
 import { OfflineBanner } from './OfflineBanner';
 
@@ -27,7 +24,6 @@ interface ConsentSheetProps {
 
 export function ConsentSheet({ profile, eligibility, onClose }: ConsentSheetProps) {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
   const isOnline = useIsOnline();
   const unlock = useUnlockMutation();
   const [hasAgreed, setHasAgreed] = useState(false);
@@ -66,25 +62,15 @@ export function ConsentSheet({ profile, eligibility, onClose }: ConsentSheetProp
         <Banner tone="warning" message={t('prediction.consent.pastForecast')} />
       )}
       <Text color="onSurfaceVariant">{t('prediction.consent.introduction')}</Text>
-      <RowGroup>
-        <ListRow
-          icon={mdiCalendarOutline}
-          title={t('prediction.consent.placementDate')}
-          caption={formatDate(profile.placementDate, 'long')}
-        />
-        <ListRow
-          icon={mdiCardAccountDetailsOutline}
-          title={t('prediction.consent.deviceType')}
-          caption={t(`common.deviceTypes.${profile.deviceType}`)}
-        />
-        <ListRow
-          icon={mdiWaterOutline}
-          title={t('prediction.consent.entries')}
-          caption={t('prediction.consent.entriesCaption', {
+      <SharedItemList
+        placement={profile}
+        days={{
+          title: t('prediction.consent.entries'),
+          caption: t('prediction.consent.entriesCaption', {
             entryCount: eligibility.baselineEntryCount,
-          })}
-        />
-      </RowGroup>
+          }),
+        }}
+      />
       <Text color="onSurfaceVariant">{t('prediction.consent.notSent')}</Text>
     </TitledSheet>
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { HatchedBar } from '@/components/diary/HatchedBar';
-import { formatEstimate } from '@/components/diary/windowText';
+import { formatEstimate } from '@/i18n/windowText';
 import { Badge } from '@/components/ui/Badge';
 import { Card, useCardContentWidth } from '@/components/ui/Card';
 import { CardTitle } from '@/components/ui/CardTitle';

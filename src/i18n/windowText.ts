@@ -6,7 +6,7 @@ import type { DiaryWindow } from '@/domain/windows';
 
 export function formatDayRange(
   t: TFunction,
-  { firstDayNumber, lastDayNumber }: DiaryWindow,
+  { firstDayNumber, lastDayNumber }: Pick<DiaryWindow, 'firstDayNumber' | 'lastDayNumber'>,
 ): string {
   return t('common.dayRange', { firstDayNumber, lastDayNumber });
 }
