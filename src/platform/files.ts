@@ -26,8 +26,12 @@ export interface FileSharer {
   shareFile(file: TemporaryFile, subject: string): Promise<void>;
 }
 
+/** Depending on the platform, invalid UTF-8 gives `undecodable` or U+FFFD in `text`. */
 export type PickResult =
-  { status: 'picked'; text: string } | { status: 'tooLarge' } | { status: 'cancelled' };
+  | { status: 'picked'; text: string }
+  | { status: 'tooLarge' }
+  | { status: 'undecodable' }
+  | { status: 'cancelled' };
 
 export interface DocumentPicker {
   /** Copies `file` to a location that the user selects. */
