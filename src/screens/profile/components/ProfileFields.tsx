@@ -19,6 +19,7 @@ import {
 } from '@/domain/profile';
 import { countExcludedEntries } from '@/domain/profileChange';
 import { useToday } from '@/hooks/useDeviceState';
+import { useDateFormatter } from '@/hooks/useServices';
 import { useDiary } from '@/hooks/useUserData';
 
 import { getPlacementDate, type ProfileFormValues } from '../useProfileForm';
