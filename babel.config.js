@@ -4,6 +4,7 @@ module.exports = {
   plugins: [
     ['module-resolver', { alias: { '@': './src', '@test': './test' } }],
     ['transform-inline-environment-variables', { include: ['EBBA_API_URL'] }],
+    './scripts/inlineIconPaths.js',
   ],
   env: { production: { plugins: ['react-native-paper/babel'] } },
 };
