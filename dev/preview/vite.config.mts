@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
+import { createPdfPlugin } from './pdfPlugin';
+
 const API_ROUTES =
   '^/(auth|codes|consents|content|deletion|diary|feedback|me|media|predictions|static|study|ws)([/?]|$)';
 
@@ -16,7 +18,7 @@ const pages = ['index.html', 'app.html'].map((page) =>
 );
 
 export default defineConfig(({ mode }) => ({
-  plugins: [react()],
+  plugins: [react(), createPdfPlugin()],
   clearScreen: false,
   define: { global: 'globalThis', __DEV__: mode !== 'production' },
   resolve: {

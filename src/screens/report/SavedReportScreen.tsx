@@ -1,0 +1,107 @@
+import { mdiAlertCircleOutline, mdiDeleteOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { Button } from '@/components/ui/Button';
+import { ConfirmationSheet } from '@/components/ui/Confirmation';
+import { MessageState } from '@/components/ui/MessageState';
+import { Screen } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/Toast';
+import type { Report } from '@/domain/report';
+import { useDeleteSavedReport, useSavedReport, useSaveReportAsFile } from '@/hooks/useReports';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { ReportFooter } from './components/ReportFooter';
+import { PreviewSkeleton, ReportPreview } from './components/ReportPreview';
+
+function SavedReportFooter({ report }: { report: Report }) {
+  const { t } = useTranslation();
+  const saveMutation = useSaveReportAsFile();
+
+  function saveAsFile(): void {
+    saveMutation.mutate(report, {
+      onSuccess: (result) => {
+        if (result === 'saved') {
+          showToast(t('report.saved.fileConfirmation'));
+        }
+      },
+    });
+  }
+
+  return (
+    <ReportFooter
+      report={report}
+      saveMutation={saveMutation}
+      saveAction={{ label: t('report.saved.saveAsFile'), onPress: saveAsFile }}
+    />
+  );
+}
+
+function DeleteReportButton({ reportId }: { reportId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deleteMutation = useDeleteSavedReport();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function deleteReport(): void {
+    deleteMutation.mutate(reportId, {
+      onSuccess: () => {
+        setIsConfirming(false);
+        showToast(t('report.saved.deleteConfirmation'));
+        navigation.goBack();
+      },
+    });
+  }
+
+  return (
+    <>
+      <Button
+        variant="destructiveText"
+        icon={mdiDeleteOutline}
+        label={t('report.saved.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmationSheet
+          icon={mdiDeleteOutline}
+          title={t('report.saved.deleteTitle')}
+          message={t('report.saved.deleteMessage')}
+          confirmLabel={t('report.saved.confirmDelete')}
+          isDestructive
+          isBusy={deleteMutation.isPending}
+          onConfirm={deleteReport}
+          onCancel={() => setIsConfirming(false)}
+        >
+          <ErrorBanner error={deleteMutation.error} />
+        </ConfirmationSheet>
+      )}
+    </>
+  );
+}
+
+export function SavedReportScreen({ route }: ScreenProps<'SavedReport'>) {
+  const { t } = useTranslation();
+  const { reportId } = route.params;
+  const { data: report, isPending, isError, refetch } = useSavedReport(reportId);
+  return (
+    <Screen
+      title={t('report.saved.title')}
+      footer={report && <SavedReportFooter report={report} />}
+    >
+      {isPending && <PreviewSkeleton />}
+      {isError && (
+        <MessageState
+          icon={mdiAlertCircleOutline}
+          tone="error"
+          title={t('report.saved.unreadableTitle')}
+          message={t('report.saved.unreadableMessage')}
+          action={{ label: t('common.actions.retry'), onPress: () => void refetch() }}
+        />
+      )}
+      {report && <ReportPreview report={report} />}
+      <DeleteReportButton reportId={reportId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { mdiShareVariantOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { type Action, Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { Report } from '@/domain/report';
+import { useShareReport } from '@/hooks/useReports';
+
+interface ReportFooterProps {
+  report: Report;
+  saveAction: Action & { isDisabled?: boolean };
+  saveMutation: { isPending: boolean; error: unknown; reset: () => void };
+}
+
+/** Share beside a save action, with the progress or the error of whichever ran last. */
+export function ReportFooter({ report, saveAction, saveMutation }: ReportFooterProps) {
+  const { t } = useTranslation();
+  const shareMutation = useShareReport();
+  return (
+    <>
+      <ErrorBanner error={shareMutation.error ?? saveMutation.error} />
+      {shareMutation.isPending && (
+        <Text variant="bodySmall" color="textMuted" align="center">
+          {t('report.creatingPdf')}
+        </Text>
+      )}
+      <Row gap="sm" wrap>
+        <Button
+          variant="tonal"
+          label={saveAction.label}
+          isBusy={saveMutation.isPending}
+          isDisabled={shareMutation.isPending || saveAction.isDisabled}
+          onPress={() => {
+            shareMutation.reset();
+            saveAction.onPress();
+          }}
+          style={styles.button}
+        />
+        <Button
+          icon={mdiShareVariantOutline}
+          label={t('common.actions.share')}
+          isBusy={shareMutation.isPending}
+          isDisabled={saveMutation.isPending}
+          onPress={() => {
+            saveMutation.reset();
+            shareMutation.mutate(report);
+          }}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: '40%' },
+});

@@ -1,0 +1,94 @@
+import { mdiLockOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DateField } from '@/components/DateTimeField';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { SwitchRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { findRangeProblem, RANGE_PRESETS } from '@/domain/reportRange';
+import { useLayout } from '@/hooks/useLayout';
+
+import type { ReportDraft } from '../useReportDraft';
+
+function RangeChips({ range, rangeSelection, setRangeSelection }: ReportDraft) {
+  const { t } = useTranslation();
+  return (
+    <Row role="radiogroup" aria-label={t('report.options.range')} gap="sm" wrap>
+      {RANGE_PRESETS.map((preset) => (
+        <Chip
+          key={preset}
+          label={t(`report.options.${preset}`)}
+          isSelected={rangeSelection === preset}
+          onPress={() => setRangeSelection(preset)}
+        />
+      ))}
+      <Chip
+        label={t('report.options.custom')}
+        isSelected={typeof rangeSelection !== 'string'}
+        onPress={() => setRangeSelection(range)}
+      />
+    </Row>
+  );
+}
+
+function RangeFields({ range, diaryRange, setRangeSelection }: ReportDraft) {
+  const { t } = useTranslation();
+  const { hasLargeText, isNarrow } = useLayout();
+  const isSideBySide = !hasLargeText && !isNarrow;
+  const problem = findRangeProblem(range, diaryRange);
+  return (
+    <Column gap="sm" style={isSideBySide && styles.sideBySide}>
+      {(['startDate', 'endDate'] as const).map((field) => (
+        <Column key={field} fill={isSideBySide}>
+          <DateField
+            label={t(`report.options.${field}`)}
+            value={range[field]}
+            dateStyle="medium"
+            limits={diaryRange}
+            error={problem?.field === field ? t(`report.options.${problem.kind}`) : undefined}
+            onChange={(date) => setRangeSelection({ ...range, [field]: date })}
+          />
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+export function ReportOptionsForm({ draft }: { draft: ReportDraft }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <RangeChips {...draft} />
+      <RangeFields {...draft} />
+      <RowGroup>
+        <SwitchRow
+          title={t('report.options.prediction')}
+          caption={draft.hasPrediction ? undefined : t('report.options.noPrediction')}
+          value={draft.includesPrediction}
+          isDisabled={!draft.hasPrediction}
+          onChange={draft.setIncludesPrediction}
+        />
+        <SwitchRow
+          title={t('report.options.notes')}
+          caption={t('report.options.notesCaption')}
+          value={draft.includesNotes}
+          onChange={draft.setIncludesNotes}
+        />
+      </RowGroup>
+      <Row gap="sm">
+        <Icon path={mdiLockOutline} size={16} color="textMuted" />
+        <Text variant="bodySmall" color="textMuted">
+          {t('report.options.privacy')}
+        </Text>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+});
