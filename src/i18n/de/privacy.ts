@@ -102,6 +102,7 @@ export const privacy: typeof english = {
     consent:
       'Ich willige ein, dass Ebba meine Bewertung und meinen Text an den Server sendet und mit meinem Konto speichert, um die App zu verbessern. Ich kann das im Profil widerrufen.',
     consentRequired: 'Setze das Häkchen, um dein Feedback zu senden.',
+    incomplete: 'Bitte prüfe die markierten Felder.',
     send: 'Feedback senden',
     outcomes: {
       sent: { title: 'Danke', message: 'Dein Feedback wurde gesendet.' },
@@ -119,7 +120,8 @@ export const privacy: typeof english = {
   deletion: {
     action: 'Meine Daten löschen',
     title: 'Alle deine Daten löschen?',
-    message: 'Du wirst abgemeldet. Das Löschen ist endgültig.',
+    message: 'Du wirst auch abgemeldet.',
+    acknowledgement: 'Mir ist klar, dass das Löschen endgültig ist.',
     phoneTitle: 'Von diesem Handy: sofort',
     phoneCaption: 'Tagebuch, Notizen, Prognose, Erinnerungen, Berichte und Einstellungen',
     serverTitle: 'Vom Server: innerhalb von 30 Tagen',

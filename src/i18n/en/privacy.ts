@@ -100,6 +100,7 @@ export const privacy = {
     consent:
       'I agree that Ebba sends my rating and text to its server and stores them with my account to improve the app. I can withdraw this in Profile.',
     consentRequired: 'Tick the box to send your feedback.',
+    incomplete: 'Not sent yet. Please check the marked fields.',
     send: 'Send feedback',
     outcomes: {
       sent: { title: 'Thank you', message: 'Your feedback has been sent.' },
@@ -117,13 +118,14 @@ export const privacy = {
   deletion: {
     action: 'Delete my data',
     title: 'Delete all your data?',
-    message: 'You will be signed out. This cannot be undone.',
+    message: 'You will also be signed out.',
+    acknowledgement: 'I understand that this cannot be undone.',
     phoneTitle: 'From this phone: at once',
     phoneCaption: 'Diary, notes, prediction, reminders, reports and settings',
     serverTitle: 'From the server: within 30 days',
     serverCaption: 'Your account and everything you have shared',
     keptFiles: 'Files that you saved or sent outside Ebba are not deleted.',
-    offline: 'You are offline. Ebba sends the request to the server once it is open and online.',
+    offline: 'You are offline. Ebba tells the server the next time you open it with a connection.',
     signInRequired:
       'Sign in first to delete your account as well. Otherwise only this phone is cleared.',
     exportFirst: 'Export my diary first',

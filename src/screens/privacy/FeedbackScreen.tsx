@@ -2,6 +2,7 @@ import { mdiAlertCircleOutline, mdiCheck, mdiClockOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
 import { SignInRequiredBanner } from '@/components/ErrorBanner';
+import { Button } from '@/components/ui/Button';
 import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -37,14 +38,16 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>) {
     onPress: () => navigation.replace('SharedData'),
   };
   return (
-    <Screen title={t('privacy.feedback.title')}>
+    <Screen
+      title={t('privacy.feedback.title')}
+      footer={<Button {...(outcome === 'failed' ? reviewAction : doneAction)} />}
+    >
       {isSignInRequired && outcome === 'waiting' && <SignInRequiredBanner />}
       <MessageState
         icon={OUTCOME_ICONS[outcome]}
         tone={outcome === 'failed' ? 'error' : 'primary'}
         title={t(`privacy.feedback.outcomes.${outcome}.title`)}
         message={message}
-        action={outcome === 'failed' ? reviewAction : doneAction}
       />
     </Screen>
   );

@@ -110,7 +110,8 @@ export class UploadQueue {
   }
 
   private handleDataChange({ profile, diary, study }: UserData, previous: UserData): void {
-    if (study !== null && (diary !== previous.diary || profile !== previous.profile)) {
+    const isEdited = diary !== previous.diary || profile !== previous.profile;
+    if (study !== null && (isEdited || previous.study === null)) {
       // Changes are queued during a backoff too. The delivery repeats a write that fails here.
       this.trackStudyChanges().catch(() => undefined);
       void this.delivery.requestRun();

@@ -1,13 +1,14 @@
 import { mdiCellphone, mdiCloudOffOutline, mdiCloudOutline, mdiTrashCanOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { CheckboxRow } from '@/components/ui/ChoiceRows';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { TitledSheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useDataDeletion } from '@/hooks/useDeletion';
 import { useIsOnline } from '@/hooks/useDeviceState';
@@ -19,6 +20,8 @@ export function DeletionSheet({ onClose }: { onClose: () => void }) {
   const isOnline = useIsOnline();
   const isSignInRequired = useIsSignInRequired();
   const deletion = useDataDeletion();
+  // The button opens under the finger, so a double tap on the row must not be enough to delete.
+  const [hasConfirmed, setHasConfirmed] = useState(false);
 
   function openScreen(name: 'Export' | 'SignIn'): void {
     onClose();
@@ -31,22 +34,27 @@ export function DeletionSheet({ onClose }: { onClose: () => void }) {
       subtitle={t('privacy.deletion.message')}
       onClose={onClose}
       footer={
-        <Column gap="sm">
+        <>
           <ErrorBanner error={deletion.error} />
           <Button
             variant="tonal"
             label={t('privacy.deletion.exportFirst')}
             onPress={() => openScreen('Export')}
           />
+          <CheckboxRow
+            label={t('privacy.deletion.acknowledgement')}
+            value={hasConfirmed}
+            onChange={setHasConfirmed}
+          />
           <Button
             variant="destructive"
             icon={mdiTrashCanOutline}
             label={t(`privacy.deletion.${isSignInRequired ? 'confirmPhoneOnly' : 'confirm'}`)}
+            isDisabled={!hasConfirmed}
             isBusy={deletion.isPending}
             onPress={deletion.mutate}
           />
-          <Button variant="text" label={t('common.actions.cancel')} onPress={onClose} />
-        </Column>
+        </>
       }
     >
       <DetailRow

@@ -7,6 +7,7 @@ import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { CheckboxRow } from '@/components/ui/ChoiceRows';
+import { FieldError } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -69,6 +70,9 @@ export function FeedbackForm({ isBusy, error, onSubmit }: FeedbackFormProps) {
         footer={
           <>
             <ErrorBanner error={error} />
+            {Object.keys(errors).length > 0 && (
+              <FieldError message={t('privacy.feedback.incomplete')} />
+            )}
             <Button label={t('privacy.feedback.send')} isBusy={isBusy} onPress={submitForm} />
           </>
         }

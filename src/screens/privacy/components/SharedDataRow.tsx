@@ -1,4 +1,4 @@
-import { mdiShieldLockOutline } from '@mdi/js';
+import { mdiCloudLockOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function SharedDataRow() {
   const uploads = useUploads();
   return (
     <ListRow
-      icon={mdiShieldLockOutline}
+      icon={mdiCloudLockOutline}
       title={t('privacy.shared.title')}
       onPress={() => navigation.navigate('SharedData')}
       {...summarizeUploads(uploads, t)}

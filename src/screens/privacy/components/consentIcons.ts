@@ -1,9 +1,9 @@
-import { mdiChartTimelineVariant, mdiFlaskOutline, mdiMessageOutline } from '@mdi/js';
+import { mdiChartTimelineVariant, mdiFlaskOutline, mdiMessageTextOutline } from '@mdi/js';
 
 import type { ConsentKind } from '@/domain/upload';
 
 export const CONSENT_ICONS: Record<ConsentKind, string> = {
   prediction: mdiChartTimelineVariant,
   study: mdiFlaskOutline,
-  feedback: mdiMessageOutline,
+  feedback: mdiMessageTextOutline,
 };
