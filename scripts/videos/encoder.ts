@@ -12,7 +12,7 @@ const MAX_VIDEO_BYTES = 2_000_000;
 const VIDEO_OPTIONS = [
   ['-vf', 'scale=out_color_matrix=bt709:flags=accurate_rnd,format=yuv420p'],
   ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'iec61966-2-1'],
-  ['-c:v', 'libx264', '-level', '4.0', '-tune', 'animation', '-crf', '27', '-g', '270'],
+  ['-c:v', 'libx264', '-level', '4.0', '-tune', 'animation', '-crf', '27'],
   ['-movflags', '+faststart', '-threads', '1'],
 ].flat();
 

@@ -3,8 +3,8 @@ import type { ComponentType } from 'react';
 import { LABELS, type Locale } from './labels';
 
 export const OPENING_SECONDS = 4;
-export const SCENE_SECONDS = 9;
-export const CLOSING_SECONDS = 6;
+export const SCENE_SECONDS = 10;
+export const CLOSING_SECONDS = 5;
 
 /** SVG does not wrap text, so each element is one line on screen. */
 export type Lines = string[];

@@ -70,7 +70,7 @@ export function Placement() {
   return (
     <Uterus>
       <Group {...COIL_POSITION} y={interpolate(175, COIL_POSITION.y, getProgress(time, 0.6, 3))}>
-        <Coil armSpread={getProgress(time, 2.5, 1.3)} />
+        <Coil armSpread={getProgress(time, 2.3, 1.1)} />
       </Group>
     </Uterus>
   );

@@ -4,6 +4,21 @@ import { getProgress, interpolate, useScene } from '../animation';
 import { FadeIn, Group, Label, Mirrored, Stroke } from '../components/primitives';
 import { colors } from '../palette';
 
+function Arm({ spread }: { spread: number }) {
+  const bend = { x: interpolate(5, 30, spread), y: interpolate(-30, -26, spread) };
+  const tip = { x: interpolate(8, 78, spread), y: interpolate(-56, -12, spread ** 2) };
+  return (
+    <>
+      <Stroke
+        d={`M0 16C2 -26 ${bend.x} ${bend.y} ${tip.x} ${tip.y}`}
+        color={colors.primary}
+        width={10}
+      />
+      <circle cx={tip.x} cy={tip.y} r={8} fill={colors.primary} />
+    </>
+  );
+}
+
 /** The origin is the top of the stem. `armSpread` runs from 0 (folded) to 1 (open). */
 export function Coil({ armSpread = 1 }: { armSpread?: number }) {
   const threadOffset = 6 * Math.sin(useScene().time * 1.4);
@@ -16,10 +31,7 @@ export function Coil({ armSpread = 1 }: { armSpread?: number }) {
       />
       <Stroke d={`M0 160q${threadOffset + 14} 50 6 110t12 115`} color={colors.ringEnd} width={3} />
       <Mirrored>
-        <Group y={16} rotation={interpolate(-76, 0, armSpread)}>
-          <Stroke d="M0 0C3 -20 22 -23 42 -21S68 -16 78 -13" color={colors.primary} width={10} />
-          <circle cx={78} cy={-12} r={8} fill={colors.primary} />
-        </Group>
+        <Arm spread={armSpread} />
       </Mirrored>
       <Stroke d="M0 16V140" color={colors.primary} width={10} />
       <circle cy={151} r={9} fill="none" stroke={colors.primary} strokeWidth={6} />

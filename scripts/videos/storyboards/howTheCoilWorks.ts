@@ -138,8 +138,8 @@ export const howTheCoilWorks: Storyboard = {
       en: {
         heading: ['Contraception for years'],
         body: [
-          'Ask when to replace yours. It can come out any time,',
-          'and you can then get pregnant straight away.',
+          'Ask when to replace it. You can have it removed at',
+          'any time, and can then get pregnant straight away.',
         ],
         chartDescription:
           'A coil with 13.5 mg lasts up to 3 years, one with 19.5 mg up to 5 years and one with 52 mg up to 8 years.',
