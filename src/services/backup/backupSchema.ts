@@ -1,0 +1,58 @@
+import * as v from '@badrap/valita';
+
+import { type DateRange, isDateInRange } from '@/domain/localDate';
+import { findNicknameError } from '@/domain/profileChange';
+import { diaryEntrySchema } from '@/storage/schemas/diary';
+import { predictionSchema } from '@/storage/schemas/prediction';
+import { createEnumSchema, timestampSchema } from '@/storage/schemas/primitives';
+import { profileSchema } from '@/storage/schemas/profile';
+import { reminderSchema } from '@/storage/schemas/reminder';
+import { settingsSchema } from '@/storage/schemas/settings';
+
+import { type Backup, PORTABLE_PROMPTS } from './backupFormat';
+
+// The storage schemas validate what the app wrote. A file can hold anything, so the assertions
+// below bound every value that those schemas leave unbounded.
+
+const DATE_LIMITS: DateRange = { startDate: '2000-01-01', endDate: '2099-12-31' };
+const MAX_IDENTIFIER_LENGTH = 64;
+
+/** Timestamps in the format of `Date.prototype.toISOString` sort chronologically as strings. */
+function isUtcTimestamp(text: string): boolean {
+  return /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/.test(text);
+}
+
+const backupProfileSchema = profileSchema
+  .assert(({ nickname }) => findNicknameError(nickname) === undefined, { path: ['nickname'] })
+  .assert(
+    ({ placementDate }) => placementDate === null || isDateInRange(placementDate, DATE_LIMITS),
+    {
+      path: ['placementDate'],
+    },
+  );
+
+const backupPredictionSchema = predictionSchema
+  .assert(({ requestedAt }) => isUtcTimestamp(requestedAt), { path: ['requestedAt'] })
+  .assert(({ algorithmVersion }) => algorithmVersion.length <= MAX_IDENTIFIER_LENGTH, {
+    path: ['algorithmVersion'],
+  });
+
+const backupRemindersSchema = v
+  .array(reminderSchema.assert(({ id }) => id.length <= MAX_IDENTIFIER_LENGTH, { path: ['id'] }))
+  .assert((reminders) => new Set(reminders.map(({ id }) => id)).size === reminders.length, {
+    path: ['id'],
+  });
+
+const backupEntrySchema = diaryEntrySchema
+  .assert(({ date }) => isDateInRange(date, DATE_LIMITS), { path: ['date'] })
+  .assert(({ updatedAt }) => isUtcTimestamp(updatedAt), { path: ['updatedAt'] });
+
+export const backupSchema: v.Type<Backup> = v.object({
+  exportedAt: timestampSchema.assert(isUtcTimestamp),
+  profile: backupProfileSchema,
+  settings: settingsSchema,
+  dismissedPrompts: v.array(createEnumSchema(PORTABLE_PROMPTS)),
+  prediction: backupPredictionSchema.nullable(),
+  reminders: backupRemindersSchema,
+  entries: v.array(backupEntrySchema),
+});
