@@ -49,8 +49,6 @@ def read_gems(directory: Path) -> Iterator[ShippedItem]:
 
 def read_videos(directory: Path) -> Iterator[ShippedItem]:
     video_directory = directory / "videos"
-    if not (video_directory / "videos.json").exists():
-        return
     for entry in json.loads((video_directory / "videos.json").read_bytes()):
         poster_path = video_directory / entry["poster_file"]
         field_values = {
