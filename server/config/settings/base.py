@@ -28,6 +28,7 @@ INSTALLED_APPS = [
     "django.contrib.messages",
     "django.contrib.postgres",
     "django.contrib.sessions",
+    "servestatic",
     "django.contrib.staticfiles",
     "rest_framework",
     "drf_spectacular",
