@@ -73,6 +73,10 @@ export const privacy: typeof english = {
     studySync_other: '{{count}} Studientage',
     withdrawal: 'Widerruf: {{consentName}}',
     waiting: 'Wartet seit {{date}}. Ebba versucht es weiter.',
+    signOutWarning_one:
+      '{{count}} Übertragung steht noch aus. Sie wartet, bis du dich wieder anmeldest.',
+    signOutWarning_other:
+      '{{count}} Übertragungen stehen noch aus. Sie warten, bis du dich wieder anmeldest.',
     paused: 'Wartet, bis du dich wieder anmeldest.',
     failed: {
       feedback: 'Nicht gesendet. Der Server hat es nicht angenommen.',

@@ -71,6 +71,9 @@ export const privacy = {
     studySync_other: '{{count}} study days',
     withdrawal: 'Withdrawal: {{consentName}}',
     waiting: 'Waiting since {{date}}. Ebba keeps trying.',
+    signOutWarning_one: '{{count}} item has not been sent yet. It waits until you sign in again.',
+    signOutWarning_other:
+      '{{count}} items have not been sent yet. They wait until you sign in again.',
     paused: 'Waiting until you sign in again.',
     failed: {
       feedback: 'Not sent. The server did not accept it.',

@@ -91,13 +91,14 @@ export class UploadQueue {
   }
 
   /** Rejects unless every queued withdrawal has reached the server. */
-  sendWithdrawals(): Promise<void> {
-    return this.requestQueue.runTask(async () => {
-      const { uploads } = this.context.dataStore.saved.getState();
-      for (const withdrawal of uploads.filter(({ kind }) => kind === 'withdrawal')) {
-        await this.deliverUpload(withdrawal);
-      }
-    });
+  async sendWithdrawals(): Promise<void> {
+    if (this.listWithdrawals().length > 0) {
+      await this.requestQueue.runTask(async () => {
+        for (const withdrawal of this.listWithdrawals()) {
+          await this.deliverUpload(withdrawal);
+        }
+      });
+    }
   }
 
   /** Fetches the account between uploads, so that it never predates a delivered one. */
@@ -174,6 +175,12 @@ export class UploadQueue {
     if (Object.keys(update(dataStore.saved.getState())).length > 0) {
       await dataStore.updateData(update);
     }
+  }
+
+  private listWithdrawals(): Upload[] {
+    return this.context.dataStore.saved
+      .getState()
+      .uploads.filter(({ kind }) => kind === 'withdrawal');
   }
 
   private invalidateAccount(): void {

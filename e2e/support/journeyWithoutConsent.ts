@@ -1,0 +1,91 @@
+import { expect } from '@playwright/test';
+
+import { addDays } from '@/domain/localDate';
+
+import samples from '../../dev/sample-accounts.json';
+import type { AppDriver } from './appDriver';
+import { createEmail } from './server';
+
+const NICKNAME = 'Marisol';
+const NOTE = 'Cramps after swimming';
+const REMINDER_TITLE = 'Visit Dr Sandoval';
+
+export const PRIVATE_TEXTS = [NICKNAME, NOTE, REMINDER_TITLE];
+
+/** 94 missed days in runs of at most 14. */
+const MISSED_RUN_COUNT = 7;
+
+async function signUp(app: AppDriver, placementDate: string) {
+  const { page } = app;
+  await app.launchNewInstall();
+  await app.pressButton(/^Country,/);
+  await page.getByRole('radio', { name: 'Germany' }).click();
+  await page.getByLabel('Access code').fill(samples.accessCode.code);
+  await app.pressButton('Continue');
+  await page.getByLabel('Email').fill(createEmail());
+  await page.getByLabel('Password', { exact: true }).fill(samples.password);
+  await page.getByRole('checkbox').first().click();
+  await page.getByRole('checkbox').last().click();
+  await app.pressButton('Create account');
+  await page.getByLabel('Nickname').fill(NICKNAME);
+  await app.pressButton('Continue');
+  await app.pickValue('Placement date', placementDate);
+  await app.pressButton('Continue');
+  await page.getByRole('radio', { name: /^52 mg/ }).click();
+  await app.pressButton('Continue');
+}
+
+async function recordDiary(app: AppDriver) {
+  await app.page.getByRole('radio', { name: 'Spotting' }).click();
+  await app.pressButton('Add a note');
+  await app.page.getByLabel('Note (optional)').fill(NOTE);
+  await app.pressButton('Save');
+  await app.pressButton(/days not recorded/);
+  for (let runIndex = 0; runIndex < MISSED_RUN_COUNT; runIndex++) {
+    await app.page
+      .getByRole('radiogroup', { name: 'Same for all' })
+      .getByRole('radio', { name: 'Bleeding', checked: false })
+      .first()
+      .click();
+  }
+  await app.pressButton('Done');
+}
+
+async function declineOffers(app: AppDriver) {
+  await app.pressButton('Decline');
+  await app.pressButton(/Ready to unlock/);
+  await app.pressButton('Review and unlock');
+  await app.pressButton('Not now');
+  await app.pressButton('Back');
+}
+
+async function saveReport(app: AppDriver) {
+  await app.openTab('Diary');
+  await app.pressButton('Report');
+  await app.page.getByRole('switch', { name: 'Include notes' }).click();
+  await app.pressButton('Save');
+  await expect(app.getButton('Saved')).toBeVisible();
+  await app.pressButton('Back');
+}
+
+async function saveReminder(app: AppDriver) {
+  await app.openTab('Reminders');
+  await app.pressButton('Add reminder');
+  await app.page.getByLabel('Title').fill(REMINDER_TITLE);
+  await app.pickValue('Date', addDays(app.today, 7));
+  await app.pressButton('Save');
+  await app.pressButton('Allow');
+}
+
+/** Signs up on day 95 of `placementDate` and uses every feature that needs no consent. */
+export async function runJourneyWithoutConsent(app: AppDriver, placementDate: string) {
+  await signUp(app, placementDate);
+  await recordDiary(app);
+  await declineOffers(app);
+  await saveReport(app);
+  await saveReminder(app);
+  await app.restartApp();
+  await app.openTab('Profile');
+  await app.pressButton(/^What you have shared/);
+  await expect(app.getText('No consent given. Nothing is shared.')).toHaveCount(3);
+}
