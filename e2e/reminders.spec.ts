@@ -15,7 +15,9 @@ function getTimeAfter(app: AppDriver, minuteCount: number) {
 }
 
 function getNotification(app: AppDriver, title: string) {
-  return app.page.getByRole('region', { name: 'Notification tray' }).getByRole('button', { name: title });
+  return app.page
+    .getByRole('region', { name: 'Notification tray' })
+    .getByRole('button', { name: title });
 }
 
 function countPendingNotifications(app: AppDriver) {
@@ -48,7 +50,9 @@ test('a repeating reminder fires and is then listed 6 months later', async ({ ap
   await app.page.clock.fastForward(2 * MINUTE_MS);
 
   await expect(getNotification(app, 'You have a reminder')).toBeVisible();
-  await expect(app.getButton(/^Coil check/)).toContainText(formatDate(addMonths(app.today, 6), 'long'));
+  await expect(app.getButton(/^Coil check/)).toContainText(
+    formatDate(addMonths(app.today, 6), 'long'),
+  );
 });
 
 test('a reminder saved without the permission fires once it is granted', async ({ app }) => {

@@ -6,7 +6,7 @@ export const reminders: typeof english = {
   earlier: 'Vergangen',
   suggested: 'Vorschläge für dich',
   next: 'Nächste Erinnerung',
-  lastDue: 'Zuletzt fällig am {{date}}',
+  lastDue: 'Zuletzt am {{date}}',
   openSettings: 'Einstellungen öffnen',
   empty: {
     title: 'Noch keine Erinnerungen',
@@ -71,6 +71,7 @@ export const reminders: typeof english = {
     saved: 'Erinnerung gespeichert',
   },
   errors: {
+    summary: 'Noch nicht gespeichert. Prüfe die markierten Felder.',
     titleMissing: 'Gib der Erinnerung einen Titel.',
     titleTooLong: '$t(common.errors.tooLong)',
     dateOutOfRange: 'Wähle ein Datum zwischen den Jahren 2000 und 2099.',

@@ -69,6 +69,7 @@ export const reminders = {
     saved: 'Reminder saved',
   },
   errors: {
+    summary: 'Not saved yet. Check the marked fields.',
     titleMissing: 'Give the reminder a title.',
     titleTooLong: '$t(common.errors.tooLong)',
     dateOutOfRange: 'Choose a date between the years 2000 and 2099.',

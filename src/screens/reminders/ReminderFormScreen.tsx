@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import { useDeleteReminder, useSaveReminder } from '@/hooks/useReminders';
@@ -42,6 +43,10 @@ export function ReminderFormScreen({ navigation, route }: ScreenProps<'ReminderF
       title={t(storedReminder ? 'reminders.form.editTitle' : 'reminders.form.newTitle')}
       footer={
         <>
+          {/* The invalid field can be scrolled out of view. */}
+          {form.submitCount > 0 && !form.isValid && (
+            <FieldError message={t('reminders.errors.summary')} />
+          )}
           <ErrorBanner error={saveMutation.error ?? deleteMutation.error} />
           <Button
             label={t('common.actions.save')}

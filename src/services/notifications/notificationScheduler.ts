@@ -99,7 +99,6 @@ export class NotificationScheduler {
   private async applyPlan(): Promise<boolean> {
     const { dataStore, deviceStore, localization } = this.context;
     const { t } = localization;
-    await this.notifier.createChannels(t('reminders.channels', { returnObjects: true }));
     const permission = await this.notifier.getPermissionState();
     this.state.setState({ permission });
 
@@ -125,6 +124,9 @@ export class NotificationScheduler {
     const cancelResults = await Promise.allSettled(
       obsoleteIds.map((id) => this.cancelNotification(id)),
     );
+    if (missingNotifications.length > 0) {
+      await this.notifier.createChannels(t('reminders.channels', { returnObjects: true }));
+    }
     const scheduleResults = await Promise.allSettled(
       missingNotifications.map((notification) => this.scheduleNotification(notification)),
     );
