@@ -2,10 +2,6 @@ export const queryKeys = {
   account: ['account'],
   savedReports: ['savedReports'],
   getSavedReportKey: (reportId: string) => ['savedReport', reportId],
-  getContentKey: (resource: 'faq' | 'gems' | 'videos', language: string) => [
-    'content',
-    resource,
-    language,
-  ],
+  getContentKey: (resource: string) => ['content', resource],
   getPredictionKey: (requestId: string | null) => ['prediction', requestId],
 };
