@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { components } from '@/api/schema';
+import type { Gem } from '@/api/content';
 import { getDateOfDay } from '@/domain/dayNumber';
 import { findEntry } from '@/domain/diary';
 import { addDays, DAY_MS, getLaterDate, listDates, type LocalDate } from '@/domain/localDate';
@@ -26,7 +26,7 @@ export type PlannedNotification = LocalNotification & LocalDateTime;
 
 export interface PlanInput {
   data: Pick<UserData, 'diary' | 'profile' | 'reminders' | 'settings'>;
-  gems: readonly components['schemas']['Gem'][];
+  gems: readonly Gem[];
   pendingIds: ReadonlySet<string>;
   currentTime: CurrentTime;
   t: TFunction;

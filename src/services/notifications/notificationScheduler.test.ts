@@ -6,6 +6,7 @@ import { createReminder, createSettings, listPendingTimes } from '@test/reminder
 import { openSession } from '@test/session';
 
 import { createFakeTokens } from '../../../dev/fakeApi/users';
+import { getContentQueryOptions } from '../contentQueries';
 
 const TWO_REMINDERS = [
   createReminder({ id: 'april', firstDueDate: '2027-04-01' }),
@@ -184,6 +185,35 @@ test.each([
   await saveData(session, { reminders: TWO_REMINDERS });
 
   expect(session.notificationScheduler.state.getState().hasFailed).toBe(true);
+});
+
+describe('with Gems on each of the next 80 days', () => {
+  async function createPhoneWithGems() {
+    const { phone, session } = await createScheduledPhone({
+      settings: createSettings({ areGemNotificationsEnabled: true }),
+    });
+    const items = Array.from({ length: 80 }, (_, index) => ({
+      publish_day: 35 + index,
+      title: 'Tip',
+    }));
+    session.queryClient.setQueryData(getContentQueryOptions(session, 'gems').queryKey, { items });
+    await flushUpdates();
+    return phone;
+  }
+
+  test('a content refresh schedules the first 50', async () => {
+    const phone = await createPhoneWithGems();
+
+    expect(listPendingTimes(phone).at(-1)).toBe('2027-04-29 10:00');
+  });
+
+  test('resuming after 10 of them schedules the next 10', async () => {
+    const phone = await createPhoneWithGems();
+
+    await resumeApp(phone, '2027-03-21 08:00');
+
+    expect(listPendingTimes(phone).at(-1)).toBe('2027-05-09 10:00');
+  });
 });
 
 describe('requestPermission', () => {

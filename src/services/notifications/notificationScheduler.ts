@@ -6,6 +6,7 @@ import { SerialQueue } from '@/storage/serialQueue';
 import { subscribeToResume } from '@/store/deviceStore';
 
 import type { UserContext } from '../context';
+import { getCachedGems, subscribeToGems } from '../gemCache';
 import { type PlannedNotification, planNotifications } from './notificationPlan';
 
 const PLAN_DATA_KEYS = ['diary', 'profile', 'reminders', 'settings'] as const;
@@ -40,6 +41,7 @@ export class NotificationScheduler {
     const { dataStore, deviceStore } = this.context;
     const unsubscribeFunctions = [
       subscribeToResume(() => void this.rescheduleAll()),
+      subscribeToGems(this.context, () => void this.scheduleChanges()),
       dataStore.saved.subscribe((data, previousData) => {
         if (PLAN_DATA_KEYS.some((key) => data[key] !== previousData[key])) {
           void this.scheduleChanges();
@@ -106,7 +108,7 @@ export class NotificationScheduler {
     const pendingIds = new Set([...(await this.notifier.listPendingIds()), ...this.scheduledIds]);
     const plan = planNotifications({
       data: dataStore.saved.getState(),
-      gems: [],
+      gems: getCachedGems(this.context),
       pendingIds,
       currentTime: deviceStore.getState(),
       t,
