@@ -5,7 +5,7 @@ export const backup: typeof english = {
     title: 'Deine Daten',
     report: 'Bericht',
     reportCaption: 'Ein PDF für deinen Kontrolltermin',
-    neverExported: 'Noch keine Sicherung von diesem Handy',
+    neverExported: 'Noch keine Sicherung gespeichert',
     lastExported: 'Letzte Sicherung: {{date}}',
     restoreCaption: 'Eine Sicherung einlesen',
     localOnly:
@@ -69,10 +69,22 @@ export const backup: typeof english = {
     confirmStudyEnd: 'Wiederherstellen und Studie verlassen',
     restored: 'Sicherung wiederhergestellt',
   },
-  conflicts: {
-    title: 'Welche Version soll Ebba behalten?',
+  choice: {
+    question: 'Welche Version soll Ebba behalten?',
     description:
-      'Deine Wahl gilt nur für diese Unterschiede. Alles andere bleibt aus beiden erhalten.',
+      'Deine Wahl gilt für alle Unterschiede oben. Alles andere bleibt aus beiden erhalten.',
+    phone: 'Version auf diesem Handy',
+    backup: 'Version aus der Sicherung',
+  },
+  settings: {
+    dailyReminder: 'Täglich um {{time}}',
+    gems: 'Gems',
+    details: 'Mit Details',
+    allOff: 'Alles aus',
+  },
+  conflicts: {
+    title: 'Unterschiede',
+    description: 'Dieses Handy und die Sicherung stimmen nicht überall überein.',
     placement: 'Die Angaben zur Spirale weichen ab',
     entries_one: '{{count}} Tag weicht ab',
     entries_other: '{{count}} Tage weichen ab',
@@ -82,7 +94,6 @@ export const backup: typeof english = {
     settings: 'Deine Einstellungen für Mitteilungen weichen ab',
     omitted: 'und {{omittedCount}} mehr',
     sides: { phone: 'Dieses Handy', backup: 'Sicherung' },
-    choices: { phone: 'Version auf diesem Handy', backup: 'Version aus der Sicherung' },
     predictionWarning:
       'Die Prognose auf diesem Handy wird nicht mehr angezeigt, denn sie gilt für die bisherigen Angaben zur Spirale.',
   },

@@ -3,7 +3,7 @@ export const backup = {
     title: 'Your data',
     report: 'Report',
     reportCaption: 'A PDF for your next check-up',
-    neverExported: 'No backup saved from this phone yet',
+    neverExported: 'No backup saved yet',
     lastExported: 'Last backup: {{date}}',
     restoreCaption: 'Bring in a backup file',
     localOnly:
@@ -66,10 +66,22 @@ export const backup = {
     confirmStudyEnd: 'Restore and leave the study',
     restored: 'Backup restored',
   },
-  conflicts: {
-    title: 'Which version should Ebba keep?',
+  choice: {
+    question: 'Which version should Ebba keep?',
     description:
-      'Your choice applies only to these differences. Everything else is kept from both.',
+      'Your choice applies to all the differences above. Everything else is kept from both.',
+    phone: 'Keep this phone’s version',
+    backup: 'Use the backup’s version',
+  },
+  settings: {
+    dailyReminder: 'Daily at {{time}}',
+    gems: 'Gems',
+    details: 'With details',
+    allOff: 'All off',
+  },
+  conflicts: {
+    title: 'Differences',
+    description: 'This phone and the backup do not agree on everything.',
     placement: 'Your coil details differ',
     entries_one: '{{count}} day differs',
     entries_other: '{{count}} days differ',
@@ -79,7 +91,6 @@ export const backup = {
     settings: 'Your notification settings differ',
     omitted: 'and {{omittedCount}} more',
     sides: { phone: 'This phone', backup: 'Backup' },
-    choices: { phone: 'Keep this phone’s version', backup: 'Use the backup’s version' },
     predictionWarning:
       'The prediction on this phone will no longer be shown, because it was made for your current coil details.',
   },

@@ -17,9 +17,9 @@ import { type Backup, PORTABLE_PROMPTS } from './backupFormat';
 const DATE_LIMITS: DateRange = { startDate: '2000-01-01', endDate: '2099-12-31' };
 const MAX_IDENTIFIER_LENGTH = 64;
 
-/** Timestamps in the format of `Date.prototype.toISOString` sort chronologically as strings. */
-function isUtcTimestamp(text: string): boolean {
-  return /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/.test(text);
+/** Accepts the phone's milliseconds, and the server's microseconds and zone offset. */
+function isIsoTimestamp(text: string): boolean {
+  return /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/.test(text);
 }
 
 const backupProfileSchema = profileSchema
@@ -32,7 +32,7 @@ const backupProfileSchema = profileSchema
   );
 
 const backupPredictionSchema = predictionSchema
-  .assert(({ requestedAt }) => isUtcTimestamp(requestedAt), { path: ['requestedAt'] })
+  .assert(({ requestedAt }) => isIsoTimestamp(requestedAt), { path: ['requestedAt'] })
   .assert(({ algorithmVersion }) => algorithmVersion.length <= MAX_IDENTIFIER_LENGTH, {
     path: ['algorithmVersion'],
   });
@@ -45,10 +45,10 @@ const backupRemindersSchema = v
 
 const backupEntrySchema = diaryEntrySchema
   .assert(({ date }) => isDateInRange(date, DATE_LIMITS), { path: ['date'] })
-  .assert(({ updatedAt }) => isUtcTimestamp(updatedAt), { path: ['updatedAt'] });
+  .assert(({ updatedAt }) => isIsoTimestamp(updatedAt), { path: ['updatedAt'] });
 
 export const backupSchema: v.Type<Backup> = v.object({
-  exportedAt: timestampSchema.assert(isUtcTimestamp),
+  exportedAt: timestampSchema.assert(isIsoTimestamp),
   profile: backupProfileSchema,
   settings: settingsSchema,
   dismissedPrompts: v.array(createEnumSchema(PORTABLE_PROMPTS)),

@@ -4,7 +4,7 @@ import { type Diary, type DiaryEntry, findEntry, listAllEntries } from '@/domain
 import { isPlaced, type PlacedProfile, type Profile } from '@/domain/profile';
 import { hasPlacementChanged } from '@/domain/profileChange';
 import type { Reminder } from '@/domain/reminder';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { UserData } from '@/storage/userData';
 
 import type { Backup } from './backupFormat';
@@ -26,7 +26,7 @@ export interface BackupComparison {
   reminders: ListComparison<Reminder>;
   nicknameConflict: Conflict<string> | null;
   placementConflict: Conflict<PlacedProfile> | null;
-  hasSettingsConflict: boolean;
+  settingsConflict: Conflict<Settings> | null;
 }
 
 /** Returns whether `entry` holds all the information of `other`. */
@@ -91,6 +91,12 @@ function findPlacementConflict(
   return areBothPlaced && hasPlacementChanged(phone, backup) ? { phone, backup } : null;
 }
 
+/** Ignores the time of a daily reminder that is switched off. */
+function areSettingsEquivalent(first: Settings, second: Settings): boolean {
+  const { dailyReminderTime } = first.isDailyReminderEnabled ? first : second;
+  return isShallowEqual({ ...first, dailyReminderTime }, second);
+}
+
 /**
  * Default settings on a phone whose diary began after the export are not a decision of the user.
  * On any other phone she may have switched a setting off since.
@@ -98,8 +104,15 @@ function findPlacementConflict(
 function hasInitialSettings({ settings, diary }: UserData, exportedAt: string): boolean {
   return (
     isShallowEqual(settings, DEFAULT_SETTINGS) &&
-    listAllEntries(diary).every(({ updatedAt }) => updatedAt > exportedAt)
+    listAllEntries(diary).every(({ updatedAt }) => Date.parse(updatedAt) > Date.parse(exportedAt))
   );
+}
+
+function findSettingsConflict(data: UserData, backup: Backup): Conflict<Settings> | null {
+  return areSettingsEquivalent(data.settings, backup.settings) ||
+    hasInitialSettings(data, backup.exportedAt)
+    ? null
+    : { phone: data.settings, backup: backup.settings };
 }
 
 export function compareBackup(data: UserData, backup: Backup): BackupComparison {
@@ -108,9 +121,7 @@ export function compareBackup(data: UserData, backup: Backup): BackupComparison 
     reminders: compareReminders(data.reminders, backup.reminders),
     nicknameConflict: findNicknameConflict(data.profile, backup.profile),
     placementConflict: findPlacementConflict(data.profile, backup.profile),
-    hasSettingsConflict:
-      !isShallowEqual(data.settings, backup.settings) &&
-      !hasInitialSettings(data, backup.exportedAt),
+    settingsConflict: findSettingsConflict(data, backup),
   };
 }
 
@@ -120,6 +131,6 @@ export function hasConflicts(comparison: BackupComparison): boolean {
     comparison.reminders.conflicts.length > 0 ||
     comparison.nicknameConflict !== null ||
     comparison.placementConflict !== null ||
-    comparison.hasSettingsConflict
+    comparison.settingsConflict !== null
   );
 }

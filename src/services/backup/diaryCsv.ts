@@ -8,6 +8,9 @@ import type { UserData } from '@/storage/userData';
 /** Without it, Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
+/** Translations contain it for narrow screens, but it defeats a search in a spreadsheet. */
+const SOFT_HYPHEN = '\u00AD';
+
 /** The library's default pattern does not match a formula that contains a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
@@ -20,7 +23,7 @@ export function serializeDiaryCsv({ diary, profile }: UserData, t: TFunction): s
   const rows = listAllEntries(diary).map(({ date, level, note }) => [
     date,
     placementDate !== null && date >= placementDate ? getDayNumber(placementDate, date) : '',
-    levelNames[level],
+    levelNames[level].replaceAll(SOFT_HYPHEN, ''),
     note,
   ]);
   return BYTE_ORDER_MARK + unparse([header, ...rows], { escapeFormulae: FORMULA_PATTERN });

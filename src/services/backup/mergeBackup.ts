@@ -59,14 +59,14 @@ export function mergeBackup(
   backup: Backup,
   side: MergeSide,
 ): Partial<RestorableData> {
-  const { entries, reminders, hasSettingsConflict } = compareBackup(data, backup);
+  const { entries, reminders, settingsConflict } = compareBackup(data, backup);
   const profile = mergeProfiles(data.profile ?? backup.profile, backup.profile, side);
   const mergedData: RestorableData = {
     profile,
     diary: upsertEntries(data.diary, listItemsToStore(entries, side)),
     prediction: selectPrediction(data, backup, profile),
     reminders: listItemsToStore(reminders, side).reduce(upsertReminder, data.reminders),
-    settings: hasSettingsConflict && side === 'phone' ? data.settings : backup.settings,
+    settings: settingsConflict?.[side] ?? backup.settings,
     dismissedPrompts: [...new Set([...data.dismissedPrompts, ...backup.dismissedPrompts])],
   };
   validateStorageLimits(mergedData);

@@ -1,3 +1,4 @@
+import { findEntry } from '@/domain/diary';
 import { partitionReminders } from '@/domain/reminder';
 
 import type { UserContext } from '../context';
@@ -13,6 +14,8 @@ export interface RestorePreview {
   backup: Backup;
   comparison: BackupComparison;
   defaultSide: MergeSide;
+  /** Number of dates that have an entry only in the backup. */
+  newEntryCount: number;
   /** Whether a restore with either side would change anything. */
   hasChanges: boolean;
 }
@@ -35,6 +38,7 @@ export async function pickBackup({
     backup,
     comparison: compareBackup(data, backup),
     defaultSide: getDefaultSide(data),
+    newEntryCount: backup.entries.filter(({ date }) => !findEntry(data.diary, date)).length,
     hasChanges: Object.keys(mergeBackup(data, backup, 'backup')).length > 0,
   };
 }

@@ -1,29 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { RadioGroup } from '@/components/ui/ChoiceRows';
-import { Text } from '@/components/ui/Text';
 import type { DiaryEntry } from '@/domain/diary';
 import type { PlacedProfile } from '@/domain/profile';
 import type { Reminder } from '@/domain/reminder';
+import type { Settings } from '@/domain/settings';
 import { useDateFormatter } from '@/hooks/useServices';
-import {
-  type BackupComparison,
-  MERGE_SIDES,
-  type MergeSide,
-} from '@/services/backup/compareBackup';
+import type { BackupComparison } from '@/services/backup/compareBackup';
 
 import { ConflictGroup } from './ConflictGroup';
 import { SummaryCard } from './SummaryCard';
 
-interface ConflictCardProps {
-  comparison: BackupComparison;
-  side: MergeSide;
-  onChangeSide: (side: MergeSide) => void;
-}
-
-/** Lists the conflicts between phone and backup, and takes one choice for all of them. */
-export function ConflictCard({ comparison, side, onChangeSide }: ConflictCardProps) {
-  const { entries, reminders, nicknameConflict, placementConflict } = comparison;
+export function ConflictCard({ comparison }: { comparison: BackupComparison }) {
+  const { entries, reminders, nicknameConflict, placementConflict, settingsConflict } = comparison;
   const { t } = useTranslation();
   const { formatDate, formatTime } = useDateFormatter();
 
@@ -39,6 +27,16 @@ export function ConflictCard({ comparison, side, onChangeSide }: ConflictCardPro
     const firstDueTime = `${formatDate(firstDueDate, 'medium')}, ${formatTime(time)}`;
     const repeatRule = repeat === 'none' ? '' : t(`reminders.repeat.${repeat}`);
     return `${title}\n${firstDueTime}\n${repeatRule}`.trim();
+  }
+
+  function formatSettings(settings: Settings): string {
+    const time = formatTime(settings.dailyReminderTime);
+    const labels = [
+      settings.isDailyReminderEnabled && t('backup.settings.dailyReminder', { time }),
+      settings.areGemNotificationsEnabled && t('backup.settings.gems'),
+      settings.showsNotificationDetails && t('backup.settings.details'),
+    ].filter(Boolean);
+    return labels.length > 0 ? labels.join('\n') : t('backup.settings.allOff');
   }
 
   return (
@@ -74,18 +72,13 @@ export function ConflictCard({ comparison, side, onChangeSide }: ConflictCardPro
           formatValue={String}
         />
       )}
-      {comparison.hasSettingsConflict && (
-        <Text variant="titleSmall">{t('backup.conflicts.settings')}</Text>
+      {settingsConflict && (
+        <ConflictGroup
+          title={t('backup.conflicts.settings')}
+          conflicts={[settingsConflict]}
+          formatValue={formatSettings}
+        />
       )}
-      <RadioGroup
-        label={t('backup.conflicts.title')}
-        options={MERGE_SIDES.map((value) => ({
-          value,
-          label: t(`backup.conflicts.choices.${value}`),
-        }))}
-        value={side}
-        onChange={onChangeSide}
-      />
     </SummaryCard>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { RadioGroup } from '@/components/ui/ChoiceRows';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -13,19 +14,20 @@ import { useRestoreBackup } from '@/hooks/useBackup';
 import { useFormatTimestamp } from '@/hooks/useDeviceState';
 import { useIsStudyParticipant } from '@/hooks/useStudy';
 import { useActivePrediction, useHasProfile } from '@/hooks/useUserData';
-import { hasConflicts } from '@/services/backup/compareBackup';
+import { hasConflicts, MERGE_SIDES } from '@/services/backup/compareBackup';
 import type { RestorePreview } from '@/services/backup/restore';
 
 import { BackupContents } from './BackupContents';
 import { ConflictCard } from './ConflictCard';
 import { SummaryCard } from './SummaryCard';
 
-function describeAdditions({ comparison, hasChanges }: RestorePreview, t: TFunction): string {
+function describeAdditions({ newEntryCount, hasChanges }: RestorePreview, t: TFunction): string {
   if (!hasChanges) {
     return t('backup.restore.noChanges');
   }
-  const count = comparison.entries.additions.length;
-  return count > 0 ? t('backup.restore.newEntries', { count }) : t('backup.restore.noNewEntries');
+  return newEntryCount > 0
+    ? t('backup.restore.newEntries', { count: newEntryCount })
+    : t('backup.restore.noNewEntries');
 }
 
 interface RestoreReviewProps {
@@ -85,7 +87,18 @@ export function RestoreReview({ preview, onPickAnother }: RestoreReviewProps) {
       </SummaryCard>
       {needsChoice && (
         <>
-          <ConflictCard comparison={comparison} side={side} onChangeSide={setSide} />
+          <ConflictCard comparison={comparison} />
+          <SummaryCard
+            title={t('backup.choice.question')}
+            description={t('backup.choice.description')}
+          >
+            <RadioGroup
+              label={t('backup.choice.question')}
+              options={MERGE_SIDES.map((value) => ({ value, label: t(`backup.choice.${value}`) }))}
+              value={side}
+              onChange={setSide}
+            />
+          </SummaryCard>
           {endsStudy && <Banner tone="warning" message={t('profile.change.study')} />}
           {changesPlacement && hasPrediction && (
             <Banner tone="warning" message={t('backup.conflicts.predictionWarning')} />
