@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+
+import { pickValue, pressButton, pressControl, renderApp } from '@test/app';
+import { createProfile } from '@test/factories';
+import { readStoredData } from '@test/phone';
+
+async function renderPlacement() {
+  const phone = await renderApp({ data: { profile: createProfile({ placementDate: null }) } });
+  await pressButton('My coil is in place');
+  return phone;
+}
+
+test('starts the diary today by default', async () => {
+  await renderPlacement();
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Day 1 of 90')).toBeOnTheScreen();
+});
+
+test('stores an earlier date and a corrected device type', async () => {
+  const phone = await renderPlacement();
+  await pickValue('Placement date', '2027-03-08');
+  await pressControl('radio', /^13.5 mg/);
+
+  await pressButton('Save');
+
+  expect((await readStoredData(phone)).profile).toEqual(
+    createProfile({ placementDate: '2027-03-08', deviceType: 'supported_c' }),
+  );
+});
+
+test('shows a failed write', async () => {
+  const phone = await renderPlacement();
+  jest.spyOn(phone.storage, 'setMany').mockRejectedValue(new Error('Disk full'));
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/could not save this on your phone/)).toBeOnTheScreen();
+});
