@@ -9,7 +9,6 @@ import { createAccount, createEmail, queryDatabase } from './support/server';
 import { test as appTest, expect } from './support/test';
 
 const test = appTest.extend<{ mailbox: Mailbox }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
   mailbox: async ({}, provide) => {
     const mailbox = await openMailbox();
     await provide(mailbox);
@@ -130,7 +129,7 @@ test('explains the refusal of a common password', async ({ app }) => {
   await expect(app.getText('This password is too easy to guess')).toBeVisible();
 });
 
-test('keeps the diary across sign-out and sign-in', async ({ app, page }) => {
+test('keeps the diary across sign-out and sign-in', async ({ app }) => {
   const { email, password } = await app.launchAsUser({ dayNumber: 34, entryCount: 31 });
   await app.openTab('Profile');
   await app.pressButton(/^Sign out/);

@@ -1,15 +1,13 @@
-import type { FormikErrors } from 'formik';
-
 /** Translation keys by field name. The key of a valid field is absent or `undefined`. */
-export type ErrorKeys<Values, Key extends string> = Partial<Record<keyof Values, Key>>;
+type ErrorKeys<Key extends string> = Partial<Record<string, Key>>;
 
 /** Omits the valid fields, because Formik counts an `undefined` property as an error. */
-export function translateErrors<Values, Key extends string>(
-  errorKeys: ErrorKeys<Values, Key>,
+export function translateErrors<Key extends string>(
+  errorKeys: ErrorKeys<Key>,
   translateKey: (key: Key) => string,
-): FormikErrors<Values> {
-  const entries = Object.entries<Key | undefined>(errorKeys).flatMap(([name, key]) =>
-    key === undefined ? [] : [[name, translateKey(key)]],
+): Record<string, string> {
+  const entries = Object.entries(errorKeys).flatMap(([name, key]) =>
+    key === undefined ? [] : [[name, translateKey(key)] as const],
   );
-  return Object.fromEntries(entries) as FormikErrors<Values>;
+  return Object.fromEntries(entries);
 }

@@ -65,9 +65,9 @@ export const profile: typeof english = {
   },
   change: {
     title: 'Angaben zur Spirale ändern?',
-    message: 'Alle Einträge in deinem Tagebuch bleiben erhalten.',
+    message: 'Alle Einträge auf diesem Handy bleiben erhalten.',
     study:
-      'Damit endet deine Teilnahme an der Studie, denn sie gilt für das bisherige Datum der Einlage und den bisherigen Spiralentyp.',
+      'Damit endet deine Teilnahme an der Studie, denn sie gilt für das bisherige Datum der Einlage und den bisherigen Spiralentyp. Einträge, die du nur für die Studie geteilt hast, werden vom Server gelöscht.',
     prediction:
       'Deine Prognose wird nicht mehr angezeigt, denn sie gilt für die bisherigen Angaben. Wenn Tagebuch und Spirale die Bedingungen erfüllen, kannst du eine neue freischalten.',
     confirm: 'Änderungen speichern',

@@ -62,9 +62,9 @@ export const profile = {
   },
   change: {
     title: 'Change your coil details?',
-    message: 'All your diary entries are kept.',
+    message: 'All your entries stay on this phone.',
     study:
-      'This ends your part in the study, because it belongs to your current placement date and type of coil.',
+      'This ends your part in the study, because it belongs to your current placement date and type of coil. The entries that you shared only for the study are removed from the server.',
     prediction:
       'Your prediction will no longer be shown, because it was made for your current details. You can unlock a new one if your diary and coil qualify.',
     confirm: 'Save changes',

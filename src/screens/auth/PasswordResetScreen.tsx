@@ -46,7 +46,7 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<'Password
   const { publicClient } = useAppServices();
   const [submittedEmail, setSubmittedEmail] = useState<string | null>(null);
   const { form, requestError, submitForm } = useAuthForm({
-    initialValues: { email: route.params.email },
+    initialValues: route.params,
     validateValues: ({ email }) => ({ email: findEmailError(email) }),
     sendRequest: async (values) => {
       const email = normalizeEmail(values.email);

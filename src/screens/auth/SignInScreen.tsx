@@ -25,7 +25,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const passwordInputRef = useRef<TextInput>(null);
   const goBack = () => navigation.goBack();
   const { form, requestError, submitForm } = useAuthForm({
-    initialValues: { email: route.params?.email ?? '', password: '' },
+    initialValues: route.params,
     validateValues: ({ email, password }) => ({
       email: findEmailError(email),
       password: findPasswordError(password),

@@ -31,7 +31,6 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
   const emailInputRef = useRef<TextInput>(null);
   const passwordInputRef = useRef<TextInput>(null);
   const { form, requestError, submitForm } = useAuthForm({
-    initialValues: { email: '', password: '', acceptsTerms: false, acceptsMedicalNotice: false },
     validateValues: (values) => ({
       email: findEmailError(values.email),
       password: findNewPasswordError(values.password),

@@ -29,7 +29,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { form, requestError, submitForm } = useAuthForm({
     initialValues: {
       country: COUNTRIES.find((country) => country === services.localization.region) ?? null,
-      code: '',
     },
     validateValues: ({ country, code }) => ({
       country: country === null ? 'countryRequired' : undefined,

@@ -1,17 +1,38 @@
-import { type FormikValues, useFormik } from 'formik';
+import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import type { Country } from '@/api/auth';
 import { ApiError } from '@/api/errors';
-import { type ErrorKeys, translateErrors } from '@/components/formErrors';
+import { translateErrors } from '@/components/formErrors';
 import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from '@/domain/credentials';
 import type { auth } from '@/i18n/en/auth';
 import { UnrecognisedCodeError } from '@/services/registration';
 
+/** The fields of all account forms. Each form shows and validates a subset. */
+interface AuthFormValues {
+  country: Country | null;
+  code: string;
+  email: string;
+  password: string;
+  acceptsTerms: boolean;
+  acceptsMedicalNotice: boolean;
+}
+
+const EMPTY_VALUES: AuthFormValues = {
+  country: null,
+  code: '',
+  email: '',
+  password: '',
+  acceptsTerms: false,
+  acceptsMedicalNotice: false,
+};
+
+type FieldName = keyof AuthFormValues;
 type AuthErrorKey = keyof typeof auth.errors;
 
-function findRefusedField(error: unknown): { name: string; errorKey: AuthErrorKey } | null {
+function findRefusedField(error: unknown): { name: FieldName; errorKey: AuthErrorKey } | null {
   if (error instanceof UnrecognisedCodeError) {
     return { name: 'code', errorKey: 'codeNotRecognised' };
   }
@@ -33,25 +54,21 @@ function findRefusedField(error: unknown): { name: string; errorKey: AuthErrorKe
   return null;
 }
 
-interface AuthFormOptions<Values> {
-  initialValues: Values;
-  validateValues: (values: Values) => ErrorKeys<NoInfer<Values>, AuthErrorKey>;
-  sendRequest: (values: Values) => Promise<void>;
+interface AuthFormOptions {
+  initialValues?: Partial<AuthFormValues>;
+  validateValues: (values: AuthFormValues) => Partial<Record<FieldName, AuthErrorKey>>;
+  sendRequest: (values: AuthFormValues) => Promise<void>;
 }
 
 /** A form that sends one request. A failure that belongs to no field becomes `requestError`. */
-export function useAuthForm<Values extends FormikValues>({
-  initialValues,
-  validateValues,
-  sendRequest,
-}: AuthFormOptions<Values>) {
+export function useAuthForm({ initialValues, validateValues, sendRequest }: AuthFormOptions) {
   const { t } = useTranslation();
   const [requestError, setRequestError] = useState<unknown>(null);
   const translateKey = (key: AuthErrorKey) =>
     t(`auth.errors.${key}`, { minLength: PASSWORD_MIN_LENGTH, maxLength: PASSWORD_MAX_LENGTH });
 
-  const form = useFormik<Values>({
-    initialValues,
+  const form = useFormik<AuthFormValues>({
+    initialValues: { ...EMPTY_VALUES, ...initialValues },
     // Validation on blur would clear the server's field errors.
     validateOnBlur: false,
     validate: (values) => translateErrors(validateValues(values), translateKey),

@@ -5,6 +5,7 @@ import {
   mdiHandWaveOutline,
 } from '@mdi/js';
 import { FormikProvider } from 'formik';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -54,6 +55,15 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const insets = useSafeAreaInsets();
   const { form, step, stepIndex, isSaving, saveError, showPreviousStep, submitStep } =
     useOnboarding();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // On a small screen, the warning or error below the device types is out of view.
+  function revealDeviceTypeNotice(): void {
+    if (step === 'deviceType' && (form.values.deviceType === 'other' || form.touched.deviceType)) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
+
   return (
     <Page>
       <OnboardingHeader
@@ -63,6 +73,8 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
       />
       <ScrollView
         key={step}
+        ref={scrollViewRef}
+        onContentSizeChange={revealDeviceTypeNotice}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

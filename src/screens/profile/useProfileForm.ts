@@ -7,7 +7,6 @@ import { type DeviceType, NICKNAME_MAX_LENGTH, type Profile } from '@/domain/pro
 import { findNicknameError, findPlacementDateError } from '@/domain/profileChange';
 import { normalizeSingleLine } from '@/domain/text';
 import { useToday } from '@/hooks/useDeviceState';
-import type { profile as messages } from '@/i18n/en/profile';
 
 export interface ProfileFormValues {
   nickname: string;
@@ -55,7 +54,7 @@ export function useProfileForm({
         : findPlacementDateError(placementDate, storedPlacementDate, today),
       deviceType: deviceType === null ? 'deviceTypeRequired' : undefined,
     } as const;
-    return translateErrors(errorKeys, (key: keyof typeof messages.errors) =>
+    return translateErrors(errorKeys, (key) =>
       t(`profile.errors.${key}`, { maxLength: NICKNAME_MAX_LENGTH }),
     );
   }
