@@ -35,7 +35,7 @@ function canHaveBloodLoss(state: DayState): boolean {
   return state !== 'none';
 }
 
-function mergeBounds(first: Bounds, second: Bounds = first): Bounds {
+function mergeBounds(first: Bounds, second = first): Bounds {
   return { min: Math.min(first.min, second.min), max: Math.max(first.max, second.max) };
 }
 

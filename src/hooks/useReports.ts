@@ -2,13 +2,15 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { queryKeys } from '@/api/queryKeys';
 import type { Report } from '@/domain/report';
-import { saveReportAsFile, shareReport } from '@/services/report/reportPdf';
+import type { TemporaryFile } from '@/platform/files';
+import { renderReportPdf } from '@/services/report/reportPdf';
 import { deleteSavedReport, getReportStorage, saveReport } from '@/services/report/savedReports';
 
 import { useUserSession } from './useServices';
 
 /** These queries read the phone's storage, so they must not pause offline. */
 const STORAGE_QUERY_OPTIONS = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+const PROGRESS_RENDER_DELAY_MS = 20;
 
 export function useSavedReports() {
   const session = useUserSession();
@@ -45,12 +47,33 @@ export function useDeleteSavedReport() {
   });
 }
 
-export function useShareReport() {
+/** Renders `report` and passes the PDF to `deliverFile`, unless the screen has closed meanwhile. */
+export function usePdfExport(report: Report, deliverFile: (file: TemporaryFile) => Promise<void>) {
   const session = useUserSession();
-  return useMutation({ mutationFn: (report: Report) => shareReport(session, report) });
-}
+  const rendering = useMutation({
+    mutationFn: async (exportedReport: Report) => {
+      // Building the HTML blocks the JavaScript thread, so the progress indicator renders first.
+      await new Promise<void>((resolve) => setTimeout(resolve, PROGRESS_RENDER_DELAY_MS));
+      return renderReportPdf(session, exportedReport);
+    },
+  });
+  const delivery = useMutation({ mutationFn: (task: () => Promise<void>) => task() });
 
-export function useSaveReportAsFile() {
-  const session = useUserSession();
-  return useMutation({ mutationFn: (report: Report) => saveReportAsFile(session, report) });
+  function reset(): void {
+    rendering.reset();
+    delivery.reset();
+  }
+
+  function exportPdf(): void {
+    reset();
+    rendering.mutate(report, { onSuccess: (file) => delivery.mutate(() => deliverFile(file)) });
+  }
+
+  return {
+    exportPdf,
+    reset,
+    isRendering: rendering.isPending,
+    isPending: rendering.isPending || delivery.isPending,
+    error: rendering.error ?? delivery.error,
+  };
 }

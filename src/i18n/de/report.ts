@@ -47,8 +47,8 @@ export const report: typeof english = {
     emptyMessage: 'Speichere einen Bericht, um ihn hier privat auf diesem Handy aufzubewahren.',
     title: 'Gespeicherter Bericht',
     savedAt: 'Gespeichert am {{date}}, {{time}}',
-    withPrediction: 'mit Prognose',
-    withNotes: 'mit Notizen',
+    withPrediction: 'Mit Prognose',
+    withNotes: 'Mit Notizen',
     unreadableTitle: 'Ebba konnte diesen Bericht nicht öffnen',
     unreadableMessage:
       'Dein Tagebuch ist nicht betroffen. Versuche es erneut oder erstelle einen neuen Bericht.',
@@ -63,13 +63,14 @@ export const report: typeof english = {
   facts: {
     nickname: 'Spitzname',
     placementDate: 'Datum der Einlage',
-    device: 'Hormonspirale',
-    days: 'Tage seit Einlage',
+    device: 'Hormonspirale (IUS)',
+    days: 'Tage (1 = Einlage)',
   },
   graph: {
     title: 'Tage mit Blutung und Schmierblutung je 30-Tage-Abschnitt',
-    incomplete: '* Weniger als 30 erfasste Tage',
-    forecast: 'Prognose mit wahrscheinlicher Spanne',
+    incomplete: '* Weniger als 30 Tage erfasst',
+    noEntries: '– Keine Einträge',
+    forecast: 'Prognose mit Spanne',
   },
   periods: {
     title: '90-Tage-Referenzzeiträume',
@@ -90,9 +91,9 @@ export const report: typeof english = {
     irregular: 'Unregelmäßig',
     frequent: 'Häufig',
     withProlonged: '{{name}}; verlängert',
-    withProlongedOpen: '{{name}}; ob verlängert, bleibt wegen fehlender Tage offen',
-    open: 'Wegen fehlender Tage offen',
-    openAndProlonged: 'Verlängert; sonst wegen fehlender Tage offen',
+    withProlongedOpen: '{{name}}; verlängert nicht ausgeschlossen (Tage fehlen)',
+    open: 'Unbestimmt (Tage fehlen)',
+    openAndProlonged: 'Verlängert; sonst unbestimmt (Tage fehlen)',
   },
   definitions: {
     bleeding: { term: 'Blutung', text: 'erfordert Binde, Tampon oder Ähnliches.' },
@@ -106,7 +107,7 @@ export const report: typeof english = {
     frequent: { term: 'Häufig', text: 'mehr als 5 Episoden.' },
     irregular: {
       term: 'Unregelmäßig',
-      text: '3–5 Episoden und weniger als 3 freie Intervalle von mindestens 14 Tagen.',
+      text: '3 bis 5 Episoden und weniger als 3 freie Intervalle von mindestens 14 Tagen.',
     },
     prolonged: { term: 'Verlängert', text: 'eine Episode von mehr als 14 Tagen.' },
   },

@@ -4,6 +4,7 @@ import { upsertEntries } from '@/domain/diary';
 import type { UserData } from '@/storage/userData';
 import { UserStorage } from '@/storage/userStorage';
 import {
+  advanceTime,
   openTab,
   pickValue,
   pressButton,
@@ -34,7 +35,7 @@ async function renderReport({ now = '2027-04-05 08:00', ...data } = {}) {
 }
 
 async function setSwitch(name: string, value: boolean) {
-  await act(async () => fireEvent(screen.getByRole('switch', { name }), 'valueChange', value));
+  await act(async () => fireEvent(screen.getByLabelText(name), 'valueChange', value));
 }
 
 /** Presses Share and returns the text of the attachment. */
@@ -167,6 +168,19 @@ describe('sharing', () => {
     expect(screen.getByText('Creating your PDF…')).toBeVisible();
   });
 
+  test('opens no share sheet after the user has left the screen', async () => {
+    const phone = await renderReport();
+    phone.pdfRenderer.renderPdf.mockReturnValueOnce(
+      new Promise((resolve) => setTimeout(resolve, 5000)),
+    );
+    await pressButton('Share');
+
+    await pressButton('Back');
+    await advanceTime(5000);
+
+    expect(phone.fileSharer.shareFile).not.toHaveBeenCalled();
+  });
+
   test('shows a failure of the renderer', async () => {
     const phone = await renderReport();
     phone.pdfRenderer.renderPdf.mockRejectedValueOnce(new Error('PDF_WRITE_FAILED'));
@@ -217,6 +231,7 @@ describe('saved reports', () => {
   test('offers Save again only after an option has changed', async () => {
     await renderReport();
     await pressButton('Save');
+    await pressButton('Share');
     expect(screen.getByRole('button', { name: 'Saved' })).toBeDisabled();
 
     await pressControl('radio', 'First 90 days');

@@ -32,16 +32,19 @@ function SavedReportRow({ id, header }: SavedReportItem) {
   }
   const { range, prediction, includesNotes } = header.metadata;
   const { date, time } = toLocalDateTime(Date.parse(header.savedAt), timeZone);
-  const details = [
-    t('report.saved.savedAt', { date: formatDate(date, 'medium'), time: formatTime(time) }),
+  const saveTime = t('report.saved.savedAt', {
+    date: formatDate(date, 'medium'),
+    time: formatTime(time),
+  });
+  const options = [
     prediction && t('report.saved.withPrediction'),
     includesNotes && t('report.saved.withNotes'),
-  ];
+  ].filter(Boolean);
   return (
     <ListRow
       icon={mdiFileDocumentOutline}
       title={formatDateRange(range)}
-      caption={details.filter(Boolean).join(' · ')}
+      caption={options.length > 0 ? `${saveTime}\n${options.join(' · ')}` : saveTime}
       onPress={openReport}
     />
   );

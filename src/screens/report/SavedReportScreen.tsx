@@ -10,7 +10,8 @@ import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import type { Report } from '@/domain/report';
-import { useDeleteSavedReport, useSavedReport, useSaveReportAsFile } from '@/hooks/useReports';
+import { useDeleteSavedReport, usePdfExport, useSavedReport } from '@/hooks/useReports';
+import { useDependencies } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { ReportFooter } from './components/ReportFooter';
@@ -18,23 +19,17 @@ import { PreviewSkeleton, ReportPreview } from './components/ReportPreview';
 
 function SavedReportFooter({ report }: { report: Report }) {
   const { t } = useTranslation();
-  const saveMutation = useSaveReportAsFile();
-
-  function saveAsFile(): void {
-    saveMutation.mutate(report, {
-      onSuccess: (result) => {
-        if (result === 'saved') {
-          showToast(t('report.saved.fileConfirmation'));
-        }
-      },
-    });
-  }
-
+  const dependencies = useDependencies();
+  const saveMutation = usePdfExport(report, async (file) => {
+    if ((await dependencies.documentPicker.saveFile(file)) === 'saved') {
+      showToast(t('report.saved.fileConfirmation'));
+    }
+  });
   return (
     <ReportFooter
       report={report}
       saveMutation={saveMutation}
-      saveAction={{ label: t('report.saved.saveAsFile'), onPress: saveAsFile }}
+      saveAction={{ label: t('report.saved.saveAsFile'), onPress: saveMutation.exportPdf }}
     />
   );
 }

@@ -105,9 +105,10 @@ export function PredictionSection({ report }: { report: Report }) {
         {t(`prediction.profiles.${prediction.bleedingProfile}.name`)}
       </Text>
       {listForecastWindows(prediction).map((window) => (
-        <Text key={window.windowNumber}>
-          {formatDayRange(t, window)}: {formatEstimate(t, window, window.endDate < creationDate)}
-        </Text>
+        <Column key={window.windowNumber} accessible>
+          <Caption>{formatDayRange(t, window)}</Caption>
+          <Text>{formatEstimate(t, window, window.endDate < creationDate)}</Text>
+        </Column>
       ))}
       <Caption>{t('prediction.disclaimer')}</Caption>
     </PreviewSection>

@@ -7,22 +7,28 @@ import { type Action, Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { Report } from '@/domain/report';
-import { useShareReport } from '@/hooks/useReports';
+import { usePdfExport } from '@/hooks/useReports';
+import { useDateFormatter, useDependencies } from '@/hooks/useServices';
 
 interface ReportFooterProps {
   report: Report;
   saveAction: Action & { isDisabled?: boolean };
-  saveMutation: { isPending: boolean; error: unknown; reset: () => void };
+  saveMutation: { isPending: boolean; error: Error | null; reset: () => void };
 }
 
 /** Share beside a save action, with the progress or the error of whichever ran last. */
 export function ReportFooter({ report, saveAction, saveMutation }: ReportFooterProps) {
   const { t } = useTranslation();
-  const shareMutation = useShareReport();
+  const dependencies = useDependencies();
+  const { formatDateRange } = useDateFormatter();
+  const shareMutation = usePdfExport(report, (file) => {
+    const subject = t('report.emailSubject', { range: formatDateRange(report.range) });
+    return dependencies.fileSharer.shareFile(file, subject);
+  });
   return (
     <>
       <ErrorBanner error={shareMutation.error ?? saveMutation.error} />
-      {shareMutation.isPending && (
+      {shareMutation.isRendering && (
         <Text variant="bodySmall" color="textMuted" align="center">
           {t('report.creatingPdf')}
         </Text>
@@ -45,8 +51,10 @@ export function ReportFooter({ report, saveAction, saveMutation }: ReportFooterP
           isBusy={shareMutation.isPending}
           isDisabled={saveMutation.isPending}
           onPress={() => {
-            saveMutation.reset();
-            shareMutation.mutate(report);
+            if (saveMutation.error) {
+              saveMutation.reset();
+            }
+            shareMutation.exportPdf();
           }}
           style={styles.button}
         />

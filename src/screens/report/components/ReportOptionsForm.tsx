@@ -10,7 +10,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { findRangeProblem, RANGE_PRESETS } from '@/domain/reportRange';
-import { useLayout } from '@/hooks/useLayout';
 
 import type { ReportDraft } from '../useReportDraft';
 
@@ -26,24 +25,24 @@ function RangeChips({ range, rangeSelection, setRangeSelection }: ReportDraft) {
           onPress={() => setRangeSelection(preset)}
         />
       ))}
-      <Chip
-        label={t('report.options.custom')}
-        isSelected={typeof rangeSelection !== 'string'}
-        onPress={() => setRangeSelection(range)}
-      />
+      {typeof rangeSelection !== 'string' && (
+        <Chip
+          label={t('report.options.custom')}
+          isSelected
+          onPress={() => setRangeSelection(range)}
+        />
+      )}
     </Row>
   );
 }
 
 function RangeFields({ range, diaryRange, setRangeSelection }: ReportDraft) {
   const { t } = useTranslation();
-  const { hasLargeText, isNarrow } = useLayout();
-  const isSideBySide = !hasLargeText && !isNarrow;
   const problem = findRangeProblem(range, diaryRange);
   return (
-    <Column gap="sm" style={isSideBySide && styles.sideBySide}>
+    <Row gap="sm" wrap style={styles.fields}>
       {(['startDate', 'endDate'] as const).map((field) => (
-        <Column key={field} fill={isSideBySide}>
+        <Column key={field} style={styles.field}>
           <DateField
             label={t(`report.options.${field}`)}
             value={range[field]}
@@ -54,7 +53,7 @@ function RangeFields({ range, diaryRange, setRangeSelection }: ReportDraft) {
           />
         </Column>
       ))}
-    </Column>
+    </Row>
   );
 }
 
@@ -90,5 +89,6 @@ export function ReportOptionsForm({ draft }: { draft: ReportDraft }) {
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row' },
+  fields: { alignItems: 'flex-start' },
+  field: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

@@ -72,6 +72,7 @@ export function renderReferencePeriods(
     return html`<section>
       ${heading}
       <p>${t('report.periods.none')}</p>
+      <p class="caption">${t('common.levelDefinitions')}</p>
     </section>`;
   }
   const columns = listPeriodColumns(localization);

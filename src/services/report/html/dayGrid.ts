@@ -9,7 +9,7 @@ import { html, type Markup } from './markup';
 import { renderSections } from './table';
 
 const COLUMN_WIDTH = 18;
-const ROW_HEIGHT = 20;
+const ROW_HEIGHT = 19;
 const TEXT_BASELINE = 12;
 const DATE_X = 28;
 const GRID_X = CONTENT_WIDTH - WINDOW_LENGTH_DAYS * COLUMN_WIDTH;

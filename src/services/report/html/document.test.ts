@@ -32,8 +32,8 @@ function createUniformDiary(level: Level, endDate: string) {
 
 test('names the nickname, placement date, device and days', () => {
   expect(buildText(createTestReport())).toContain(
-    'Nickname Rosa Placement date 1 January 2027 Hormonal coil 52 mg, up to 8 years ' +
-      'Days since placement 1–95 (95 days)',
+    'Nickname Rosa Placement date 1 January 2027 Hormonal coil (IUS) 52 mg, up to 8 years ' +
+      'Days (1 = placement) 1–95 (95 days)',
   );
 });
 
@@ -71,9 +71,9 @@ test('prints a nickname as text', () => {
 
 test.each([
   ['none', '2027-03-31', '0 0 0 0 0 days Amenorrhoea'],
-  ['none', '2027-03-30', '0 0 1 0–1 0–1 days Left open by missing days'],
+  ['none', '2027-03-30', '0 0 1 0–1 0–1 days Undetermined (days missing)'],
   ['spotting', '2027-03-31', '0 90 0 1 90 days Infrequent; prolonged'],
-  ['bleeding', '2027-01-15', '15 0 75 1–26 15–90 days Prolonged; otherwise left open'],
+  ['bleeding', '2027-01-15', '15 0 75 1–26 15–90 days Prolonged; otherwise undetermined'],
 ])('describes the reference period with %s until %s', (level, endDate, expectedCells) => {
   expect(buildText(createTestReport(createUniformDiary(level, endDate)))).toContain(
     `Days 1–90 1 Jan – 31 Mar 2027 ${expectedCells}`,
@@ -99,6 +99,16 @@ test('opens the prediction with the advice to have frequent bleeding checked', (
   });
 
   expect(buildText(report)).toMatch(/Please have your bleeding checked.*30 days.*Settling down/);
+});
+
+test.each([
+  ['adjoins', '2027-04-05', true],
+  ['starts long after', '2027-01-30', false],
+])('draws the forecast only beside the range (it %s the range)', (_case, endDate, expected) => {
+  const range = { startDate: '2027-01-01', endDate };
+  const report = createTestReport(DIARY, { range, prediction: createPrediction() });
+
+  expect(buildText(report).includes('~9')).toBe(expected);
 });
 
 test('uses the language of the app', () => {

@@ -7,7 +7,7 @@ import {
   listGridDayCounts,
 } from '@/domain/graphLayout';
 import type { Rectangle } from '@/domain/hatch';
-import type { TimelineWindow } from '@/domain/timeline';
+import { getRecordedTotal, type TimelineWindow } from '@/domain/timeline';
 import type { DateFormatter } from '@/i18n/dateFormatter';
 import type { Localization } from '@/i18n/localization';
 import { lightColors as colors } from '@/theme/colors';
@@ -28,7 +28,7 @@ const MAX_ROW_WINDOW_COUNT = 33;
 const TOTAL_PLOT_HEIGHT = 180;
 const AXIS_WIDTH = 22;
 const LABEL_HEIGHT = 14;
-const DATE_LABEL_WIDTH = 58;
+const DATE_LABEL_WIDTH = 64;
 const LEGEND_BOUNDS = { x: 0, y: 0, width: 14, height: 14 };
 
 type Scale = Omit<GraphSlot, 'width'>;
@@ -96,6 +96,9 @@ export function renderGraph(
     timeline.some((window) => window.estimate !== null) &&
       renderLegendItem(renderForecastBar, t('report.graph.forecast')),
     timeline.some(isPartlyRecorded) && html`<span>${t('report.graph.incomplete')}</span>`,
+    timeline.some(
+      ({ counts, estimate }) => counts && !estimate && getRecordedTotal(counts) === null,
+    ) && html`<span>${t('report.graph.noEntries')}</span>`,
   ];
   return html`<section>
     <h2>${t('report.graph.title')}</h2>
