@@ -1,7 +1,12 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  Persister,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { isTransientError } from '@/api/errors';
 import type { Connectivity } from '@/platform/connectivity';
@@ -9,6 +14,7 @@ import type { Connectivity } from '@/platform/connectivity';
 import type { UserContext } from './context';
 
 const MAX_RETRY_COUNT = 2;
+const WRITE_THROTTLE_MS = 50;
 
 /** A query with this `meta` is stored on the phone and restored at launch. */
 export const PERSISTED_QUERY_META = { isPersisted: true };
@@ -26,20 +32,48 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function createPersistOptions({
-  userStorage,
-  dataStore,
-}: UserContext): PersistQueryClientProviderProps['persistOptions'] {
+function listQueryData(client: PersistedClient | undefined): unknown[] {
+  return client?.clientState.queries.map(({ state }) => state.data) ?? [];
+}
+
+/**
+ * Writes only when persisted data has changed. The provider requests a write after every query and
+ * mutation event, which would put the whole cache ahead of each diary entry in the write queue.
+ */
+function createPersister({ userStorage, dataStore }: UserContext): Persister {
+  const persister = createAsyncStoragePersister({
+    key: 'queries',
+    throttleTime: WRITE_THROTTLE_MS,
+    storage: {
+      getItem: (name) => userStorage.readCacheEntry(name),
+      setItem: (name, value) => dataStore.writeCacheEntry(name, value),
+      removeItem: (name) => userStorage.deleteCacheEntry(name),
+    },
+  });
+  let storedData: unknown[] = [];
+  return {
+    ...persister,
+    async restoreClient() {
+      const client = await persister.restoreClient();
+      storedData = listQueryData(client);
+      return client;
+    },
+    async persistClient(client) {
+      const data = listQueryData(client);
+      if (!shallow(data, storedData)) {
+        storedData = data;
+        await persister.persistClient(client);
+      }
+    },
+  };
+}
+
+export function createPersistOptions(
+  context: UserContext,
+): PersistQueryClientProviderProps['persistOptions'] {
   return {
     maxAge: Infinity,
-    persister: createAsyncStoragePersister({
-      key: 'queries',
-      storage: {
-        getItem: (name) => userStorage.readCacheEntry(name),
-        setItem: (name, value) => dataStore.writeCacheEntry(name, value),
-        removeItem: (name) => userStorage.deleteCacheEntry(name),
-      },
-    }),
+    persister: createPersister(context),
     dehydrateOptions: {
       // The default predicate would drop cached data after one failed refresh.
       shouldDehydrateQuery: ({ meta, state }) =>

@@ -46,27 +46,32 @@ function ScrollContent({ children }: { children: ReactNode }) {
   );
 }
 
-interface TabScreenProps {
+interface TabHeaderProps {
   title: string;
   subtitle?: string;
   action?: IconAction;
-  children: ReactNode;
+}
+
+export function TabHeader({ title, subtitle, action }: TabHeaderProps) {
+  return (
+    <Row gap="md" style={styles.tabHeader}>
+      <Column fill>
+        <Text role="heading" variant="headlineMedium" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        {subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>}
+      </Column>
+      {action && <IconButton isTonal {...action} />}
+    </Row>
+  );
 }
 
 /** The root of a tab: a large title that scrolls with the content. */
-export function TabScreen({ title, subtitle, action, children }: TabScreenProps) {
+export function TabScreen({ children, ...headerProps }: TabHeaderProps & { children: ReactNode }) {
   return (
     <Page>
       <ScrollContent>
-        <Row gap="md" style={styles.tabHeader}>
-          <Column fill>
-            <Text role="heading" variant="headlineMedium" maxFontSizeMultiplier={1.5}>
-              {title}
-            </Text>
-            {subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>}
-          </Column>
-          {action && <IconButton isTonal {...action} />}
-        </Row>
+        <TabHeader {...headerProps} />
         {children}
       </ScrollContent>
     </Page>

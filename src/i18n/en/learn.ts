@@ -1,1 +1,59 @@
-export const learn = {};
+export const learn = {
+  sections: { faq: 'FAQ', videos: 'Videos', gems: 'Gems' },
+  source: 'Source: {{source}}',
+  offline: {
+    faq: 'Go online once to load the answers. After that you can read them anywhere.',
+    videos: 'Go online to see the videos.',
+    gems: 'Go online once to load your Gems. After that you can read them anywhere.',
+  },
+  failed: {
+    title: 'This did not load',
+    message: 'Check your connection, or try again in a moment.',
+  },
+  empty: {
+    faq: 'No answers yet',
+    videos: 'No videos yet',
+    gems: 'No Gems yet',
+    message: 'Have another look in a few days.',
+  },
+  faq: {
+    search: 'Search the answers',
+    clearSearch: 'Clear search',
+    categoryFilter: 'Topic',
+    allCategories: 'All',
+    categories: {
+      how_it_works: 'How it works',
+      placement: 'Placement',
+      bleeding: 'Bleeding',
+      daily_life: 'Daily life',
+      side_effects: 'Side effects',
+      check_ups: 'Check-ups and removal',
+      app_and_privacy: 'Ebba and your privacy',
+    },
+    resultCount_one: '{{count}} answer',
+    resultCount_other: '{{count}} answers',
+    noResults: 'No answers found',
+    noResultsMessage: 'Try fewer or different words, or ask your doctor or nurse.',
+    showAll: 'Show all questions',
+  },
+  videos: {
+    screenTitle: 'Video',
+    play: 'Play {{title}}, {{duration}}',
+    transcript: 'Transcript',
+    offlineMessage: 'Go online to watch, or read the transcript below.',
+    failed: 'The video could not be played',
+    removed: 'This video is no longer available',
+    showAll: 'Show all videos',
+  },
+  gems: {
+    label: 'Gem · day {{dayNumber}}',
+    showAll: 'All Gems',
+    next_one: 'Your next Gem arrives tomorrow',
+    next_other: 'Your next Gem arrives in {{count}} days',
+    beforePlacement: {
+      title: 'Gems start with your coil',
+      message: 'They are short tips for each stage. The first arrives on the day it is placed.',
+      action: 'Read about placement',
+    },
+  },
+};

@@ -1,9 +1,11 @@
+import type { ContentResource } from '@/api/content';
+
 import { VideoScreen } from './VideoScreen';
 
-export type LearnTabParams = { section: 'faq' | 'videos' | 'gems' } | undefined;
+export type LearnTabParams = { section?: ContentResource } | undefined;
 
 export type LearnParamList = {
-  Video: undefined;
+  Video: { videoId: number };
 };
 
 export const learnScreens = {
