@@ -22,6 +22,10 @@ function isIsoTimestamp(text: string): boolean {
   return /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/.test(text);
 }
 
+function hasUniqueIds(items: { id: string }[]): boolean {
+  return new Set(items.map(({ id }) => id)).size === items.length;
+}
+
 const backupProfileSchema = profileSchema
   .assert(({ nickname }) => findNicknameError(nickname) === undefined, { path: ['nickname'] })
   .assert(
@@ -37,11 +41,9 @@ const backupPredictionSchema = predictionSchema
     path: ['algorithmVersion'],
   });
 
-const backupRemindersSchema = v
-  .array(reminderSchema.assert(({ id }) => id.length <= MAX_IDENTIFIER_LENGTH, { path: ['id'] }))
-  .assert((reminders) => new Set(reminders.map(({ id }) => id)).size === reminders.length, {
-    path: ['id'],
-  });
+const backupReminderSchema = reminderSchema
+  .assert(({ id }) => id.length <= MAX_IDENTIFIER_LENGTH, { path: ['id'] })
+  .assert(({ title }) => title.trim() !== '', { path: ['title'] });
 
 const backupEntrySchema = diaryEntrySchema
   .assert(({ date }) => isDateInRange(date, DATE_LIMITS), { path: ['date'] })
@@ -53,6 +55,6 @@ export const backupSchema: v.Type<Backup> = v.object({
   settings: settingsSchema,
   dismissedPrompts: v.array(createEnumSchema(PORTABLE_PROMPTS)),
   prediction: backupPredictionSchema.nullable(),
-  reminders: backupRemindersSchema,
+  reminders: v.array(backupReminderSchema).assert(hasUniqueIds, { path: ['id'] }),
   entries: v.array(backupEntrySchema),
 });

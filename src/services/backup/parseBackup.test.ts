@@ -78,6 +78,7 @@ test('refuses a backup that is truncated at any position', () => {
 
 test.each([
   ['version', { version: 0 }],
+  ['version', { version: '1' }],
   ['exportedAt', { exportedAt: '9 March 2027' }],
   ['entries', { entries: undefined }],
   ['entries.1', { entries: [ENTRY, null] }],
@@ -85,6 +86,7 @@ test.each([
   ['profile.placementDate', { profile: createProfile({ placementDate: '0027-01-01' }) }],
   ['reminders.id', { reminders: [REMINDER, REMINDER] }],
   ['reminders.0.id', { reminders: [{ ...REMINDER, id: 'x'.repeat(65) }] }],
+  ['reminders.0.title', { reminders: [{ ...REMINDER, title: '' }] }],
   ['reminders.0.time', { reminders: [{ ...REMINDER, time: '25:00' }] }],
   ['prediction.requestedAt', { prediction: createPrediction({ requestedAt: '2 April 2027' }) }],
   [

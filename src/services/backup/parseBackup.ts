@@ -19,7 +19,10 @@ const MAX_QUOTED_DATE_LENGTH = 30;
 /** Unknown properties are dropped, so nothing outside the schema reaches storage. */
 const PARSE_OPTIONS = { mode: 'strip' } as const;
 
-const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT_NAME), version: v.number() });
+const headerSchema = v.object({
+  format: v.literal(BACKUP_FORMAT_NAME),
+  version: v.unknown().optional(),
+});
 const listsSchema = v.object({ entries: v.array(), reminders: v.array() });
 const datedEntrySchema = v.object({ date: createTextSchema(MAX_QUOTED_DATE_LENGTH) });
 
@@ -45,10 +48,11 @@ function validateHeader(document: unknown): void {
   if (!header.ok) {
     throw new BackupError('notBackup');
   }
-  if (header.value.version > BACKUP_FORMAT_VERSION) {
+  const { version } = header.value;
+  if (typeof version === 'number' && version > BACKUP_FORMAT_VERSION) {
     throw new BackupError('newerVersion');
   }
-  if (header.value.version !== BACKUP_FORMAT_VERSION) {
+  if (version !== BACKUP_FORMAT_VERSION) {
     throw new BackupError('invalidValue', { path: 'version' });
   }
 }
