@@ -18,6 +18,8 @@ export interface Placement {
 }
 
 export interface Participation extends Placement {
+  /** The server's instant of the join, once this phone has fetched it. */
+  joinedAt?: string;
   /** The levels that need no upload. A day is absent until this phone has synced it. */
   syncedLevels: Readonly<Record<LocalDate, Level>>;
 }

@@ -45,8 +45,10 @@ async function renderParticipantProfile(placementDate: string = PLACEMENT.placem
   return phone;
 }
 
-function getStudySwitch() {
-  return screen.getByRole('switch', { name: SWITCH_LABEL });
+/** The native switch names its state `value` on iOS and `on` on Android. */
+function isSwitchOn() {
+  const { props } = screen.getByLabelText(SWITCH_LABEL);
+  return props.value ?? props.on;
 }
 
 function pressStudyRow() {
@@ -166,7 +168,7 @@ describe('the Profile switch', () => {
 
     await openTab('Profile');
 
-    expect(getStudySwitch()).toHaveProp('value', false);
+    expect(isSwitchOn()).toBe(false);
     expect(screen.getByText('You can join from day 90.')).toBeDisabled();
   });
 
@@ -187,7 +189,7 @@ describe('the Profile switch', () => {
     await pressStudyRow();
     await pressButton('Withdraw');
 
-    expect(getStudySwitch()).toHaveProp('value', false);
+    expect(isSwitchOn()).toBe(false);
     expect(screen.getByText('You have left the study.')).toBeOnTheScreen();
   });
 
@@ -205,7 +207,7 @@ describe('the Profile switch', () => {
   test('shows a participation with another placement as paused', async () => {
     await renderParticipantProfile('2026-12-24');
 
-    expect(getStudySwitch()).toHaveProp('value', true);
+    expect(isSwitchOn()).toBe(true);
     expect(screen.getByText(/^Paused/)).toBeOnTheScreen();
   });
 

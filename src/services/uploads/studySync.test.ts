@@ -140,6 +140,18 @@ test('syncs the existing days once it learns of a join on another phone', async 
   expect(getServerLevels(phone)).toEqual({ '2027-03-31': 'none' });
 });
 
+test('sends its days again after a withdrawal and a new join on another phone', async () => {
+  const { phone, uploadQueue } = await createParticipantQueue({ entryCount: 90 });
+  await uploadQueue.refreshAccount();
+  getServerRecords(phone).diary_entries = [];
+  joinStudyOnServer(phone, PLACEMENT.placementDate);
+
+  await uploadQueue.refreshAccount();
+  await waitForUploads();
+
+  expect(getServerLevels(phone)).toEqual({ '2027-03-31': 'none' });
+});
+
 test.each([
   { dayNumber: 284, now: '2027-10-11 12:00', expectedLevels: { '2027-09-27': 'spotting' } },
   { dayNumber: 285, now: '2027-10-12 12:00', expectedLevels: {} },

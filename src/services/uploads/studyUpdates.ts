@@ -88,11 +88,19 @@ export function applyServerParticipation(data: UserData, account: Account): Part
   if (hasConsentChange(data.uploads, 'study')) {
     return {};
   }
+  const { study, profile, uploads } = data;
   const placement = findServerParticipation(account);
-  if (placement !== null && isSamePlacement(data.study ?? data.profile, placement)) {
-    return data.study === null ? { study: { ...placement, syncedLevels: {} } } : {};
+  if (placement === null || !isSamePlacement(study ?? profile, placement)) {
+    return study === null
+      ? {}
+      : { study: null, uploads: uploads.filter(({ kind }) => kind !== 'studySync') };
   }
-  return data.study === null
+  const joinedAt = account.study.joined_at ?? undefined;
+  if (study !== null && study.joinedAt === undefined) {
+    return { study: { ...study, joinedAt } };
+  }
+  // A join that is new to this phone has received none of its days.
+  return study?.joinedAt === joinedAt
     ? {}
-    : { study: null, uploads: data.uploads.filter(({ kind }) => kind !== 'studySync') };
+    : { study: { ...placement, joinedAt, syncedLevels: {} } };
 }

@@ -111,8 +111,9 @@ export class UploadQueue {
   }
 
   private handleDataChange({ profile, diary, study }: UserData, previous: UserData): void {
-    const isEdited = diary !== previous.diary || profile !== previous.profile;
-    if (study !== null && (isEdited || previous.study === null)) {
+    const hasChanged =
+      diary !== previous.diary || profile !== previous.profile || study !== previous.study;
+    if (study !== null && hasChanged) {
       // Changes are queued during a backoff too. The delivery repeats a write that fails here.
       this.trackStudyChanges().catch(() => undefined);
       void this.delivery.requestRun();

@@ -4,7 +4,7 @@ import { LEVELS } from '@/domain/diary';
 import { DEVICE_TYPES } from '@/domain/profile';
 import type { Participation } from '@/domain/study';
 
-import { createEnumSchema, localDateSchema } from './primitives';
+import { createEnumSchema, localDateSchema, timestampSchema } from './primitives';
 
 export const placementShape = {
   placementDate: localDateSchema,
@@ -13,5 +13,6 @@ export const placementShape = {
 
 export const studySchema: v.Type<Participation> = v.object({
   ...placementShape,
+  joinedAt: timestampSchema.optional(),
   syncedLevels: v.record(createEnumSchema(LEVELS)),
 });
