@@ -3,7 +3,7 @@ interface SearchableItem {
   answer: string;
 }
 
-export interface IndexEntry<Item> {
+interface IndexEntry<Item> {
   item: Item;
   questionText: string;
   fullText: string;
@@ -22,7 +22,7 @@ function getSpellings(text: string): string[] {
   );
 }
 
-export function createSearchIndex<Item extends SearchableItem>(
+function createSearchIndex<Item extends SearchableItem>(
   items: readonly Item[],
 ): IndexEntry<Item>[] {
   return items.map((item) => ({
@@ -36,7 +36,7 @@ export function createSearchIndex<Item extends SearchableItem>(
  * Returns the items that contain every word of `query`, also inside a longer word. Items with more
  * of the words in their question come first; ties keep the order of `index`.
  */
-export function searchItems<Item>(index: readonly IndexEntry<Item>[], query: string): Item[] {
+function searchItems<Item>(index: readonly IndexEntry<Item>[], query: string): Item[] {
   const terms = query.split(WORD_SEPARATORS).map(getSpellings);
   const countMatches = (text: string) =>
     terms.filter((spellings) => spellings.some((spelling) => text.includes(spelling))).length;
@@ -45,4 +45,15 @@ export function searchItems<Item>(index: readonly IndexEntry<Item>[], query: str
     .map(({ item, questionText }) => ({ item, score: countMatches(questionText) }))
     .sort((first, second) => second.score - first.score)
     .map(({ item }) => item);
+}
+
+/** Returns a search function for `items`, which builds its index on the first call. */
+export function createFaqSearch<Item extends SearchableItem>(
+  items: readonly Item[],
+): (query: string) => Item[] {
+  let index: IndexEntry<Item>[] | undefined;
+  return (query) => {
+    index ??= createSearchIndex(items);
+    return searchItems(index, query);
+  };
 }

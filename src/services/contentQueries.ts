@@ -1,6 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { type ContentList, type ContentResource, fetchContentList } from '@/api/content';
+import { queryKeys } from '@/api/queryKeys';
 import { MINUTE_MS } from '@/domain/timeZone';
 
 import type { UserContext } from './context';
@@ -17,7 +18,7 @@ export function getContentQueryOptions<Resource extends ContentResource>(
   resource: Resource,
 ) {
   return queryOptions({
-    queryKey: ['content', resource],
+    queryKey: queryKeys.getContentKey(resource),
     queryFn: ({ client, queryKey }) => {
       const cachedList = client.getQueryData<ContentList<Resource>>(queryKey);
       return fetchContentList(httpClient, resource, localization.language, cachedList);

@@ -36,6 +36,15 @@ function listQueryData(client: PersistedClient | undefined): unknown[] {
   return client?.clientState.queries.map(({ state }) => state.data) ?? [];
 }
 
+/** Stores each query as successful, because an error loses its class in JSON. */
+function serializeClient(client: PersistedClient): string {
+  const queries = client.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null },
+  }));
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+}
+
 /**
  * Writes only when persisted data has changed. The provider requests a write after every query and
  * mutation event, which would put the whole cache ahead of each diary entry in the write queue.
@@ -43,6 +52,7 @@ function listQueryData(client: PersistedClient | undefined): unknown[] {
 function createPersister({ userStorage, dataStore }: UserContext): Persister {
   const persister = createAsyncStoragePersister({
     key: 'queries',
+    serialize: serializeClient,
     throttleTime: WRITE_THROTTLE_MS,
     storage: {
       getItem: (name) => userStorage.readCacheEntry(name),

@@ -1,4 +1,9 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import {
+  type NavigationProp,
+  type RouteProp,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
@@ -17,9 +22,10 @@ import { SearchField } from './components/SearchField';
 import { createGemRows, createVideoRows, type LearnRow } from './rows';
 import { useFaqFilter } from './useFaqFilter';
 
-export function LearnScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Learn'>) {
+export function LearnScreen() {
   const { t } = useTranslation();
-  const requestedSection = route.params?.section;
+  const navigation = useNavigation<NavigationProp<TabParamList, 'Learn'>>();
+  const requestedSection = useRoute<RouteProp<TabParamList, 'Learn'>>().params?.section;
   const [section, setSection] = useState(requestedSection ?? 'faq');
   const listRef = useRef<FlatList<LearnRow>>(null);
   const searchOffsetRef = useRef(0);

@@ -2,7 +2,8 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FaqCategory } from '@/api/content';
-import { createSearchIndex, searchItems } from '@/domain/faqSearch';
+import { createFaqSearch } from '@/domain/faqSearch';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useContentItems } from '@/hooks/useContent';
 
 import { createFaqRows, listCategories } from './rows';
@@ -19,17 +20,19 @@ export function useFaqFilter() {
   const [filter, setFilter] = useState<Filter>({ query: '', category: null });
   // The field shows each keystroke at once; the rows follow in an interruptible render.
   const { query, category } = useDeferredValue(filter);
-  const isSearching = query.trim() !== '';
 
   const categories = useMemo(() => listCategories(items), [items]);
-  const searchIndex = useMemo(
-    () => (isSearching ? createSearchIndex(items) : null),
-    [isSearching, items],
+  const searchFaq = useMemo(() => createFaqSearch(items), [items]);
+  const results = useMemo(
+    () => (query.trim() === '' ? null : searchFaq(query)),
+    [query, searchFaq],
   );
+  const resultLabel = t('learn.faq.resultCount', { count: results?.length ?? 0 });
+  useAnnouncement(results ? resultLabel : undefined);
+
   const rows = useMemo(() => {
-    if (searchIndex) {
-      const results = searchItems(searchIndex, query);
-      return createFaqRows(t('learn.faq.resultCount', { count: results.length }), results);
+    if (results) {
+      return createFaqRows(resultLabel, results);
     }
     return (category === null ? categories : [category]).flatMap((name) =>
       createFaqRows(
@@ -37,7 +40,7 @@ export function useFaqFilter() {
         items.filter((item) => item.category === name),
       ),
     );
-  }, [categories, category, items, query, searchIndex, t]);
+  }, [categories, category, items, resultLabel, results, t]);
 
   const actions = useMemo(
     () => ({

@@ -6,7 +6,7 @@ import type { Gem } from '@/api/content';
 import { type Action, Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/metrics';
 
@@ -23,13 +23,11 @@ export function GemCard({ gem, isLatest, action, style }: GemCardProps) {
   const { t } = useTranslation();
   return (
     <Card tone={isLatest ? 'warning' : undefined} style={[styles.card, style]}>
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <Icon path={mdiDiamondStone} color="tertiary" />
-        <Column fill>
-          <Text variant="labelMedium" color="tertiary">
-            {t('learn.gems.label', { dayNumber: gem.publish_day })}
-          </Text>
-        </Column>
+        <Text variant="labelMedium" color="tertiary">
+          {t('learn.gems.label', { dayNumber: gem.publish_day })}
+        </Text>
         {action && <Button variant="text" style={styles.action} {...action} />}
       </Row>
       <Text role="heading" variant="titleMedium">
@@ -43,5 +41,5 @@ export function GemCard({ gem, isLatest, action, style }: GemCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  action: { marginVertical: -spacing.md, marginRight: -spacing.md },
+  action: { marginVertical: -spacing.md, marginLeft: 'auto', marginRight: -spacing.md },
 });
