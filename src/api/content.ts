@@ -17,7 +17,7 @@ export type ContentResource = keyof ItemByResource;
 export interface ContentList<Resource extends ContentResource> {
   /** In display order; Gems are ordered by `publish_day`. */
   items: ItemByResource[Resource][];
-  etag?: string;
+  etag: string | null;
 }
 
 const NOT_MODIFIED_STATUS = 304;
@@ -43,5 +43,5 @@ export async function fetchContentList<Resource extends ContentResource>(
   if (!Array.isArray(response.data)) {
     throw new TypeError(`Expected an array from ${path}, received ${typeof response.data}`);
   }
-  return { items: response.data, etag: response.headers.etag as string | undefined };
+  return { items: response.data, etag: (response.headers.etag as string | undefined) ?? null };
 }
