@@ -20,6 +20,8 @@ const pages = ['index.html', 'app.html'].map((page) =>
 export default defineConfig(({ mode }) => ({
   plugins: [react(), createPdfPlugin()],
   clearScreen: false,
+  // The fake API's video URLs point at these files.
+  publicDir: '../../server/content/shipped/videos',
   define: { global: 'globalThis', __DEV__: mode !== 'production' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
