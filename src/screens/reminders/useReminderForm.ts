@@ -1,11 +1,16 @@
-import { useFormik } from 'formik';
+import { type FormikErrors, useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import { translateErrors } from '@/components/formErrors';
 import { type Reminder, REMINDER_TITLE_MAX_LENGTH } from '@/domain/reminder';
-import { applyFormValues, toFormValues, validateFormValues } from '@/domain/reminderForm';
+import {
+  applyFormValues,
+  type ReminderFormValues,
+  toFormValues,
+  validateFormValues,
+} from '@/domain/reminderForm';
 import { getDefaultSchedule, listSuggestions } from '@/domain/reminderSuggestions';
 import { useCurrentTime, useReminders } from '@/hooks/useReminders';
 import { useProfile } from '@/hooks/useUserData';
@@ -42,7 +47,7 @@ export function useReminderForm(
 
   const form = useFormik({
     initialValues,
-    validate: (values) =>
+    validate: (values): FormikErrors<ReminderFormValues> =>
       translateErrors(validateFormValues(values, storedReminder, currentTime), (key) =>
         t(`reminders.errors.${key}`, { maxLength: REMINDER_TITLE_MAX_LENGTH }),
       ),
