@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-import { createPdfPlugin } from './pdfPlugin';
+import { createPdfPlugin } from './pdfPlugin.mts';
 
 const API_ROUTES =
   '^/(auth|codes|consents|content|deletion|diary|feedback|me|media|predictions|static|study|ws)([/?]|$)';

@@ -3,7 +3,7 @@ import { addPageMargins } from '@/platform/pdfPage';
 
 import { createTemporaryFile } from './files';
 
-/** A page cannot print itself to a file, so the preview's Vite server does (`pdfPlugin.ts`). */
+/** A page cannot print itself to a file, so the preview's Vite server does (`pdfPlugin.mts`). */
 export const browserPdfRenderer: PdfRenderer = {
   async renderPdf(html, fileName) {
     const response = await fetch('/__pdf', { method: 'PUT', body: addPageMargins(html) });

@@ -1,9 +1,14 @@
 import { text } from 'node:stream/consumers';
 
 import { chromium } from '@playwright/test';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import type { Connect, Plugin } from 'vite';
 
-import { getChromiumOptions } from '../chromium';
+// Vite's configuration has to load as a native ES module, and chromium.ts is in a CommonJS package.
+const { getChromiumOptions } = requireTypeScript(
+  '../chromium.ts',
+  import.meta.url,
+) as typeof import('../chromium');
 
 async function printPdf(html: string): Promise<Buffer> {
   const browser = await chromium.launch(getChromiumOptions());
