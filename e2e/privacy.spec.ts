@@ -58,7 +58,7 @@ test('a user who consents to nothing sends no private data, and only to the API'
     const content = JSON.stringify([
       path,
       [...searchParams],
-      request.headers(),
+      Object.values(request.headers()),
       request.postData(),
     ]);
     expect(origin).toBe(baseURL);

@@ -9,8 +9,9 @@ import { createEmail } from './server';
 const NICKNAME = 'Marisol';
 const NOTE = 'Cramps after swimming';
 const REMINDER_TITLE = 'Visit Dr Sandoval';
+const SEARCH_TERM = 'tampon';
 
-export const PRIVATE_TEXTS = [NICKNAME, NOTE, REMINDER_TITLE];
+export const PRIVATE_TEXTS = [NICKNAME, NOTE, REMINDER_TITLE, SEARCH_TERM];
 
 /** 94 missed days in runs of at most 14. */
 const MISSED_RUN_COUNT = 7;
@@ -77,15 +78,40 @@ async function saveReminder(app: AppDriver) {
   await app.pressButton('Allow');
 }
 
-/** Signs up on day 95 of `placementDate` and uses every feature that needs no consent. */
+async function browseContent(app: AppDriver) {
+  await app.openTab('Learn');
+  await app.page.getByRole('searchbox').fill(SEARCH_TERM);
+  await expect(app.getText(/^\d+ answers?$/)).toBeVisible();
+  await app.openTab('Gems');
+  await app.openTab('Videos');
+  const videoRequest = app.page.waitForRequest(/\.mp4/);
+  await app
+    .getButton(/^Play /)
+    .first()
+    .click();
+  await videoRequest;
+  await app.pressButton('Back');
+}
+
+async function exportBackup(app: AppDriver) {
+  await app.openTab('Profile');
+  await app.pressButton(/^Export/);
+  await app.pressButton('Save');
+  await expect(app.getText(/^Backup saved$/)).toBeVisible();
+}
+
+/** Signs up on day 95 of `placementDate` and uses the features that need no consent. */
 export async function runJourneyWithoutConsent(app: AppDriver, placementDate: string) {
   await signUp(app, placementDate);
   await recordDiary(app);
   await declineOffers(app);
   await saveReport(app);
   await saveReminder(app);
+  await browseContent(app);
+  await exportBackup(app);
   await app.restartApp();
   await app.openTab('Profile');
+  await app.page.getByRole('switch', { name: 'Gem notifications' }).click();
   await app.pressButton(/^What you have shared/);
   await expect(app.getText('No consent given. Nothing is shared.')).toHaveCount(3);
 }
