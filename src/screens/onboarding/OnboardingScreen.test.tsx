@@ -142,6 +142,14 @@ test('warns that another product has no prediction', async () => {
   expect(screen.getByText(/prediction will not be available/)).toBeOnTheScreen();
 });
 
+test('opens Restore', async () => {
+  await renderApp(NEW_USER_OPTIONS);
+
+  await pressButton(/^Restore a backup/);
+
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+});
+
 test('keeps the answer when going back', async () => {
   await renderApp(NEW_USER_OPTIONS);
   await submitNickname('Livia');

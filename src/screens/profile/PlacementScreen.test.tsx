@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { pickValue, pressButton, pressControl, renderApp } from '@test/app';
-import { createProfile } from '@test/factories';
+import { createDiary, createProfile } from '@test/factories';
 import { readStoredData } from '@test/phone';
 
-async function renderPlacement() {
-  const phone = await renderApp({ data: { profile: createProfile({ placementDate: null }) } });
+async function renderPlacement(diary = {}) {
+  const phone = await renderApp({
+    data: { profile: createProfile({ placementDate: null }), diary },
+  });
   await pressButton('My coil is in place');
   return phone;
 }
@@ -28,6 +30,12 @@ test('stores an earlier date and a corrected device type', async () => {
   expect((await readStoredData(phone)).profile).toEqual(
     createProfile({ placementDate: '2027-03-08', deviceType: 'supported_c' }),
   );
+});
+
+test('counts the entries of an earlier placement against the default date', async () => {
+  await renderPlacement(createDiary({ '2027-01-05': 'spotting' }));
+
+  expect(screen.getByText(/^1 entry falls before this date/)).toBeOnTheScreen();
 });
 
 test('shows a failed write', async () => {

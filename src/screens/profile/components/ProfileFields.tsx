@@ -20,7 +20,7 @@ import {
 import { countExcludedEntries } from '@/domain/profileChange';
 import { useToday } from '@/hooks/useDeviceState';
 import { useDateFormatter } from '@/hooks/useServices';
-import { useDiary } from '@/hooks/useUserData';
+import { useDiary, useUserData } from '@/hooks/useUserData';
 
 import { getPlacementDate, type ProfileFormValues } from '../useProfileForm';
 
@@ -58,10 +58,10 @@ function DayNumberPreview({ placementDate }: { placementDate: LocalDate }) {
 function ExcludedEntriesNotice() {
   const { t } = useTranslation();
   const diary = useDiary();
-  const { values, initialValues } = useFormikContext<ProfileFormValues>();
+  const storedDate = useUserData((data) => data.profile?.placementDate ?? null);
+  const { values } = useFormikContext<ProfileFormValues>();
   const placementDate = getPlacementDate(values);
-  const hasDateChanged = placementDate !== getPlacementDate(initialValues);
-  const count = hasDateChanged ? countExcludedEntries(diary, placementDate) : 0;
+  const count = placementDate === storedDate ? 0 : countExcludedEntries(diary, placementDate);
   if (count === 0) {
     return null;
   }

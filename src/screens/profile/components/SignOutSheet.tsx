@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { ConfirmationSheet } from '@/components/ui/Confirmation';
 import { useAppServices } from '@/hooks/useServices';
+import { UnsentUploadsBanner } from '@/screens/privacy/components/UnsentUploadsBanner';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
       onConfirm={() => signOut.mutate()}
       onCancel={onClose}
     >
+      <UnsentUploadsBanner />
       <ErrorBanner error={signOut.error} />
     </ConfirmationSheet>
   );
