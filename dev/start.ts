@@ -25,7 +25,7 @@ console.log(`
 const { result } = concurrently(
   [
     { name: 'api', command: `${getApiCommand(apiPort)} --reload` },
-    { name: 'worker', command: `${WORKER_COMMAND} --beat --schedule .venv/celerybeat-schedule` },
+    { name: 'worker', command: `${WORKER_COMMAND} --beat` },
     { name: 'metro', command: `react-native start --no-interactive --port ${metroPort}` },
     {
       name: 'preview',
