@@ -3,8 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import { revokeSession, type SessionTokens } from '@/api/auth';
 import { NewerFormatError } from '@/storage/document';
 import { SerialQueue } from '@/storage/serialQueue';
-import { readSessionRecord, writeSessionRecord } from '@/storage/sessionRecord';
-import { StorageWriteError } from '@/store/userDataStore';
+import { readSessionRecord, type SessionRecord, writeSessionRecord } from '@/storage/sessionRecord';
+import { StorageReadError } from '@/storage/userStorage';
+import { throwWriteError } from '@/store/userDataStore';
 
 import type { AppContext } from './context';
 import type { AccountDeletion } from './deletion/accountDeletion';
@@ -45,7 +46,10 @@ export class SessionManager {
     });
   }
 
-  /** Opens the diary of the user to whom the server issued `tokens`. */
+  /**
+   * Opens the diary of the user to whom the server issued `tokens`. If that diary is unreadable, it
+   * rejects with `StorageReadError` and the current session continues.
+   */
   startSession(tokens: SessionTokens): Promise<void> {
     return this.transitionQueue.runTask(async () => {
       const currentSession = this.findUserSession();
@@ -54,11 +58,16 @@ export class SessionManager {
         void currentSession.queryClient.invalidateQueries();
         return;
       }
-      await this.closeCurrentSession();
       // The new session replaces the record and the tokens from which a wipe resumes.
       await this.accountDeletion.completeWipe();
-      const userSession = await openUserSession(this.context, tokens.user_id, tokens);
-      await writeSessionRecord(this.context.dependencies.storage, { userId: tokens.user_id });
+      const userSession = await openUserSession(this.context, tokens.user_id).catch(
+        (error: unknown) => {
+          throw new StorageReadError(error);
+        },
+      );
+      await this.closeCurrentSession();
+      await userSession.tokenManager.saveTokens(tokens);
+      await this.writeRecord({ userId: tokens.user_id });
       this.setState({ status: 'signedIn', userSession });
       this.accountDeletion.requests.dismissOutcome();
     });
@@ -86,12 +95,7 @@ export class SessionManager {
       if (userSession === null) {
         return;
       }
-      const record = { userId: null, deletedUserId: userSession.userId };
-      await writeSessionRecord(this.context.dependencies.storage, record).catch(
-        (error: unknown) => {
-          throw new StorageWriteError(`Storage rejected the session record: ${String(error)}`);
-        },
-      );
+      await this.writeRecord({ userId: null, deletedUserId: userSession.userId });
       this.setState({ status: 'signedOut' });
       await stopUserSession(userSession);
       await this.accountDeletion.startWipe(userSession.userId, userSession.tokenManager);
@@ -102,10 +106,9 @@ export class SessionManager {
     const { dependencies } = this.context;
     const record = await readSessionRecord(dependencies.storage);
     if (record?.userId) {
-      return {
-        status: 'signedIn',
-        userSession: await openUserSession(this.context, record.userId),
-      };
+      const userSession = await openUserSession(this.context, record.userId);
+      void userSession.tokenManager.loadTokens();
+      return { status: 'signedIn', userSession };
     }
     // The iOS keychain survives an uninstall, and a sign-out or deletion can be interrupted.
     await Promise.allSettled([
@@ -121,10 +124,14 @@ export class SessionManager {
   private async closeCurrentSession(): Promise<void> {
     const userSession = this.findUserSession();
     if (userSession !== null) {
-      await writeSessionRecord(this.context.dependencies.storage, { userId: null });
+      await this.writeRecord({ userId: null });
       this.setState({ status: 'signedOut' });
       await closeUserSession(userSession);
     }
+  }
+
+  private writeRecord(record: SessionRecord): Promise<void> {
+    return writeSessionRecord(this.context.dependencies.storage, record).catch(throwWriteError);
   }
 
   private findUserSession(): UserSession | null {

@@ -1,4 +1,3 @@
-import type { SessionTokens } from '@/api/auth';
 import { createAuthenticatedClient } from '@/api/client';
 import { UserStorage } from '@/storage/userStorage';
 import { UserDataStore } from '@/store/userDataStore';
@@ -14,21 +13,15 @@ export interface UserSession extends UserContext {
   uploadQueue: UploadQueue;
 }
 
-/** Loads the data of `userId`. Without `newTokens`, the keychain is read in the background. */
+/** Loads the data of `userId`. The caller loads or saves the tokens. */
 export async function openUserSession(
   appContext: AppContext,
   userId: string,
-  newTokens?: SessionTokens,
 ): Promise<UserSession> {
   const { dependencies, localization, publicClient } = appContext;
   const userStorage = new UserStorage(dependencies.storage, userId);
   const dataStore = new UserDataStore(userStorage, await userStorage.readData());
   const tokenManager = new TokenManager(userId, dependencies.tokenStore, publicClient);
-  if (newTokens) {
-    await tokenManager.saveTokens(newTokens);
-  } else {
-    void tokenManager.loadTokens();
-  }
   const context: UserContext = {
     ...appContext,
     userId,

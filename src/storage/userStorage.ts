@@ -1,11 +1,25 @@
+import { splitIntoChunks } from '@/domain/chunks';
 import type { KeyValueStorage } from '@/platform/keyValueStorage';
 
-import { decodeDocument, encodeDocument } from './document';
+import { decodeDocument, encodeDocument, NewerFormatError } from './document';
 import { EMPTY_USER_DATA, type UserData, userDataSchema } from './userData';
 
 type Documents = Record<string, unknown>;
 
+/** Each key of a call is a bound SQL variable, and Android's SQLite limits their number. */
+const MAX_KEY_COUNT_PER_CALL = 500;
+
 const changesSchema = userDataSchema.partial();
+
+export class StorageReadError extends Error {
+  /** Whether a later version of the app wrote the data. */
+  readonly isAppOutdated: boolean;
+
+  constructor(cause: unknown) {
+    super(`The stored data is unreadable: ${String(cause)}`);
+    this.isAppOutdated = cause instanceof NewerFormatError;
+  }
+}
 
 /** Returns the properties of `next` that differ from `previous` by identity. */
 function getChangedDocuments(previous: Documents, next: Documents): Documents {
@@ -48,8 +62,10 @@ export class UserStorage {
 
   /** Rejects if any document is unreadable, so that incomplete data is never shown or rewritten. */
   async readData(): Promise<UserData> {
-    const keys = await this.listKeys([this.dataPrefix, this.diaryPrefix]);
-    const storedValues = await this.storage.getMany(keys);
+    const storedValues: Record<string, string | null> = {};
+    for (const keys of await this.listKeyChunks([this.dataPrefix, this.diaryPrefix])) {
+      Object.assign(storedValues, await this.storage.getMany(keys));
+    }
     return userDataSchema.parse({
       ...EMPTY_USER_DATA,
       ...decodeDocuments(this.dataPrefix, storedValues),
@@ -89,13 +105,16 @@ export class UserStorage {
     return this.storage.removeMany([this.cachePrefix + name]);
   }
 
-  /** Deletes the data and the caches of the user, in one transaction. */
+  /** Can take several transactions, so the caller has to repeat it after a failure. */
   async deleteAllData(): Promise<void> {
-    await this.storage.removeMany(await this.listKeys([this.userPrefix]));
+    for (const keys of await this.listKeyChunks([this.userPrefix])) {
+      await this.storage.removeMany(keys);
+    }
   }
 
-  private async listKeys(prefixes: string[]): Promise<string[]> {
-    const keys = await this.storage.getAllKeys();
-    return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
+  private async listKeyChunks(prefixes: string[]): Promise<string[][]> {
+    const allKeys = await this.storage.getAllKeys();
+    const keys = allKeys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
+    return splitIntoChunks(keys, MAX_KEY_COUNT_PER_CALL);
   }
 }

@@ -9,7 +9,7 @@ export type UserDataUpdate = (data: UserData) => Partial<UserData>;
 
 export class StorageWriteError extends Error {}
 
-function throwWriteError(error: unknown): never {
+export function throwWriteError(error: unknown): never {
   throw new StorageWriteError(`Storage rejected the write: ${String(error)}`);
 }
 
