@@ -6,11 +6,11 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy import optimize, stats
 
+from diary.days import WINDOW_LENGTH_DAYS
 from predictions.marginals import WindowMarginal
 from predictions.published_figures import CYCLE_LENGTH_DAYS, AmenorrhoeaRate, CycleSummary
 from predictions.windows import (
     OBSERVED_WINDOW_INDICES,
-    WINDOW_LENGTH_DAYS,
     build_correlation_matrix,
     get_window_index,
 )

@@ -7,11 +7,11 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy import stats
 
+from diary.days import WINDOW_LENGTH_DAYS
 from predictions.parameters import get_marginals, get_parameters
 from predictions.windows import (
     FORECAST_WINDOW_INDICES,
     OBSERVED_WINDOW_INDICES,
-    WINDOW_LENGTH_DAYS,
     build_correlation_matrix,
 )
 

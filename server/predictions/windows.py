@@ -5,7 +5,8 @@ from collections.abc import Sequence
 import numpy as np
 from numpy.typing import NDArray
 
-WINDOW_LENGTH_DAYS = 30
+from diary.days import WINDOW_LENGTH_DAYS
+
 OBSERVED_WINDOW_INDICES = range(3)
 FORECAST_WINDOW_INDICES = range(3, 9)
 

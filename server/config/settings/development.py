@@ -11,6 +11,9 @@ os.environ.setdefault("DATABASE_URL", "postgres://postgres:postgres@localhost:54
 os.environ.setdefault("REDIS_URL", "redis://localhost:6379/0")
 os.environ.setdefault("EMAIL_URL", "consolemail://")
 os.environ.setdefault("DEFAULT_FROM_EMAIL", "Ebba <ebba@localhost>")
+# Every request comes from one address, and each switch of the sample user is a sign-in.
+for scope in ["CODE_CHECK", "SIGN_UP", "SIGN_IN", "PASSWORD_RESET"]:
+    os.environ.setdefault(f"THROTTLE_RATE_{scope}", "1000/minute")
 
 from config.settings.base import *
 
