@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { BASELINE_DAY_COUNT } from '@/domain/dayNumber';
 import { type Eligibility, getEligibility, REQUIRED_ENTRY_COUNT } from '@/domain/eligibility';
@@ -43,9 +45,11 @@ export function usePredictionSummary(profile: PlacedProfile): string {
     : t('prediction.status.waiting', { count: BASELINE_DAY_COUNT - dayNumber });
 }
 
+/** All attempts of one mounted consent sheet share an id, so a retry adds no consent record. */
 export function useUnlockMutation() {
   const session = useUserSession();
-  return useMutation({ mutationFn: () => unlockPrediction(session) });
+  const [consentId] = useState(() => createUuid());
+  return useMutation({ mutationFn: () => unlockPrediction(session, consentId) });
 }
 
 export function useRetryMutation() {

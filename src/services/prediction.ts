@@ -1,5 +1,3 @@
-import { v4 as createUuid } from 'uuid';
-
 import { recordConsent } from '@/api/consents';
 import { uploadDiary } from '@/api/diary';
 import { ApiError, UnreachableError } from '@/api/errors';
@@ -70,13 +68,16 @@ async function sendPredictionRequest({
   await dataStore.updateData(() => ({ predictionRequestId: id }));
 }
 
-/** Records the consent and requests the prediction. Offline, it sends and queues nothing. */
-export async function unlockPrediction(session: UserSession): Promise<void> {
+/**
+ * Records the consent and requests the prediction. Calls with the same `consentId` result in one
+ * consent record. Offline, it sends and queues nothing.
+ */
+export async function unlockPrediction(session: UserSession, consentId: string): Promise<void> {
   assertOnline(session);
   // A withdrawal that arrived after this consent would revoke it.
   await session.uploadQueue.sendWithdrawals();
   await recordConsent(session.httpClient, {
-    id: createUuid(),
+    id: consentId,
     kind: 'prediction',
     granted: true,
     text_version: CONSENT_TEXT_VERSION,
