@@ -47,6 +47,18 @@ export class SessionManager {
   }
 
   /**
+   * Ends all writes without signing out. Android remounts the app in the same process, where a late
+   * response to this session would overwrite what the next one has stored.
+   */
+  releaseSession(): Promise<void> {
+    return this.transitionQueue.runTask(async () => {
+      const userSession = this.findUserSession();
+      this.setState({ status: 'loading' });
+      await userSession?.dataStore.close();
+    });
+  }
+
+  /**
    * Opens the diary of the user to whom the server issued `tokens`. If that diary is unreadable, it
    * rejects with `StorageReadError` and the current session continues.
    */
