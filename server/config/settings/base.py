@@ -17,7 +17,8 @@ env = environ.Env()
 
 SECRET_KEY = env.str("SECRET_KEY")
 REDIS_URL = env.str("REDIS_URL")
-REDIS_CONNECT_TIMEOUT_SECONDS = 2
+# In seconds. Without them, an unresponsive Redis server blocks each request that uses it.
+REDIS_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 3}
 
 INSTALLED_APPS = [
     # `core` precedes the admin so that its templates take priority.
@@ -88,7 +89,7 @@ CACHES: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
-        "OPTIONS": {"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS},
+        "OPTIONS": REDIS_TIMEOUTS,
     },
 }
 
@@ -172,7 +173,7 @@ SPECTACULAR_SETTINGS = {
 # Background jobs and live updates
 
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS}
+CELERY_BROKER_TRANSPORT_OPTIONS = REDIS_TIMEOUTS
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_REDIRECT_STDOUTS = False
