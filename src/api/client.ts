@@ -1,4 +1,9 @@
-import axios, { type AxiosAdapter, type AxiosInstance, isAxiosError } from 'axios';
+import axios, {
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios';
 
 import type { ApiTransport } from '@/platform/apiTransport';
 
@@ -24,6 +29,14 @@ function throwAppError(error: unknown): never {
     : new UnreachableError(`Request got no response: ${String(error.code)}`);
 }
 
+/** A proxy's maintenance page can have status 200. Axios leaves a body that is not JSON as text. */
+function requireJsonBody(response: AxiosResponse<unknown>): AxiosResponse<unknown> {
+  if (typeof response.data === 'string' && response.data !== '') {
+    throw new UnreachableError(`The response with status ${response.status} is not JSON`);
+  }
+  return response;
+}
+
 export function createPublicClient(transport: ApiTransport, language: string): HttpClient {
   const client = axios.create({
     adapter: transport.sendRequest,
@@ -31,7 +44,7 @@ export function createPublicClient(transport: ApiTransport, language: string): H
     headers: { 'Accept-Language': language },
     timeout: REQUEST_TIMEOUT_MS,
   });
-  client.interceptors.response.use(undefined, throwAppError);
+  client.interceptors.response.use(requireJsonBody, throwAppError);
   return client;
 }
 

@@ -42,7 +42,7 @@ test('returns the cached list for status 304', async () => {
 });
 
 test('rejects a response that is not a list', async () => {
-  const { client } = createClient({ data: '<h1>Maintenance</h1>' });
+  const { client } = createClient({ data: '' });
 
   await expect(fetchContentList(client, 'gems', 'en')).rejects.toThrow('Expected an array');
 });

@@ -39,7 +39,7 @@ export async function fetchContentList<Resource extends ContentResource>(
   if (cachedList && response.status === NOT_MODIFIED_STATUS) {
     return cachedList;
   }
-  // A proxy's maintenance page can have status 200, and must not replace the cached list.
+  // The result is persisted, so any other value would also break later launches.
   if (!Array.isArray(response.data)) {
     throw new TypeError(`Expected an array from ${path}, received ${typeof response.data}`);
   }

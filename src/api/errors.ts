@@ -2,7 +2,7 @@ import type { components } from './schema';
 
 export type ErrorBody = components['schemas']['ApiError'];
 
-/** The request got no response. The server may still have processed it. */
+/** The request got no response from the API. The server may still have processed it. */
 export class UnreachableError extends Error {}
 
 /** The session has no token that the server accepts. */
