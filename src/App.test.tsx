@@ -6,7 +6,7 @@ import {
   renderApp,
   restartApp,
 } from '@test/app';
-import { createPhone, readStoredData, USER } from '@test/phone';
+import { createPhone, listRequests, readStoredData, USER } from '@test/phone';
 import { screen } from '@testing-library/react-native';
 
 import * as progressRing from '@/components/diary/ProgressRing';
@@ -107,4 +107,46 @@ test('shows the diary again on a retry after a rendering error', async () => {
   await pressButton('Try again');
 
   expect(screen.getByText('60 days logged')).toBeOnTheScreen();
+});
+
+test.each([
+  ['is truncated', (value) => value.slice(0, 100)],
+  ['has another structure', () => '{"timestamp":1,"buster":"1"}'],
+  [
+    'has another format version',
+    (value) => value.replace(/"buster":"\w+"/, '"buster":"0"').replaceAll('"study"', '"trial"'),
+  ],
+])('opens the diary although the query cache %s', async (_description, changeValue) => {
+  const cacheKey = `user/${USER.id}/cache/queries`;
+  const phone = await renderApp(DIARY_OF_60_DAYS);
+  await advanceTime(1000);
+  const unusableValue = changeValue(phone.storage.values.get(cacheKey));
+  phone.storage.values.set(cacheKey, unusableValue);
+  phone.apiTransport.mode = 'unreachable';
+  // The persister logs a discarded cache outside production.
+  const consoleSpies = ['error', 'warn'].map((name) =>
+    jest.spyOn(console, name).mockImplementation(),
+  );
+
+  await restartApp(phone);
+  consoleSpies.forEach((spy) => spy.mockRestore());
+
+  expect(screen.getByText('60 days logged')).toBeOnTheScreen();
+  expect(phone.storage.values.get(cacheKey)).not.toBe(unusableValue);
+});
+
+test('stores nothing for a response that arrives after the app was unmounted', async () => {
+  const upload = { id: 'upload', createdAt: '2027-03-10T09:00:00Z', hasFailed: false };
+  const phone = await createPhone({
+    data: { uploads: [{ ...upload, kind: 'withdrawal', consentKind: 'study', textVersion: '1' }] },
+  });
+  phone.apiTransport.mode = 'delay';
+  await launchApp(phone);
+  const valuesBefore = new Map(phone.storage.values);
+
+  screen.unmount();
+  await advanceTime(60_000);
+
+  expect(listRequests(phone, 'POST /study/withdraw')).toHaveLength(1);
+  expect(phone.storage.values).toEqual(valuesBefore);
 });

@@ -23,8 +23,12 @@ export function App({ dependencies }: { dependencies: Dependencies }) {
 
   useEffect(() => {
     connectQueryManagers(services.dependencies.connectivity);
-    void services.sessionManager.restoreSession();
     return trackDeviceState(services.deviceStore, services.dependencies);
+  }, [services]);
+
+  useEffect(() => {
+    void services.sessionManager.restoreSession();
+    return () => void services.sessionManager.releaseSession();
   }, [services]);
 
   return (

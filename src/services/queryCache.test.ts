@@ -37,3 +37,18 @@ test('restores the data of a query whose refresh failed, without the error', asy
 
   expect(await saveAndRestoreQueryState(session)).toMatchObject({ data: 'value', error: null });
 });
+
+test('repeats a write that storage rejected', async () => {
+  const phone = await createPhone();
+  const session = await openSession(phone);
+  const { queryClient } = session;
+  const options = { ...createPersistOptions(session), queryClient };
+  await queryClient.prefetchQuery({ queryKey, queryFn: () => 'value', meta: PERSISTED_QUERY_META });
+  jest.spyOn(phone.storage, 'setMany').mockRejectedValueOnce(new Error('Disk full'));
+  await persistQueryClientSave(options);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  await persistQueryClientSave(options);
+
+  expect(await session.userStorage.readCacheEntry('queries')).toContain('value');
+});

@@ -16,6 +16,9 @@ import type { UserContext } from './context';
 const MAX_RETRY_COUNT = 2;
 const WRITE_THROTTLE_MS = 50;
 
+/** Change this with the shape of any persisted query. A cache of another version is discarded. */
+const CACHE_FORMAT_VERSION = '1';
+
 /** A query with this `meta` is stored on the phone and restored at launch. */
 export const PERSISTED_QUERY_META = { isPersisted: true };
 
@@ -50,17 +53,21 @@ function serializeClient(client: PersistedClient): string {
  * mutation event, which would put the whole cache ahead of each diary entry in the write queue.
  */
 function createPersister({ userStorage, dataStore }: UserContext): Persister {
+  let storedData: unknown[] = [];
   const persister = createAsyncStoragePersister({
     key: 'queries',
     serialize: serializeClient,
     throttleTime: WRITE_THROTTLE_MS,
     storage: {
       getItem: (name) => userStorage.readCacheEntry(name),
-      setItem: (name, value) => dataStore.writeCacheEntry(name, value),
+      setItem: (name, value) =>
+        dataStore.writeCacheEntry(name, value).catch(() => {
+          // The next cache event repeats the write.
+          storedData = [];
+        }),
       removeItem: (name) => userStorage.deleteCacheEntry(name),
     },
   });
-  let storedData: unknown[] = [];
   return {
     ...persister,
     async restoreClient() {
@@ -82,6 +89,7 @@ export function createPersistOptions(
   context: UserContext,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
+    buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     persister: createPersister(context),
     dehydrateOptions: {
