@@ -85,6 +85,7 @@ const hermesConfig = {
         'Temporal',
         'TextDecoder',
       ].map((name) => ({ name, message: HERMES_MESSAGE })),
+      { name: 'URL', message: "React Native's URL accepts invalid input and does not normalise." },
     ],
     'no-restricted-properties': [
       'error',
@@ -94,13 +95,23 @@ const hermesConfig = {
         { object: 'Array', property: 'fromAsync' },
         ...[
           'DisplayNames',
+          'DurationFormat',
           'ListFormat',
           'Locale',
           'PluralRules',
           'RelativeTimeFormat',
           'Segmenter',
+          'supportedValuesOf',
         ].map((property) => ({ object: 'Intl', property })),
       ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          "MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!='next']",
+        message: 'Hermes has no iterator helpers; spread the iterator into an array first.',
+      },
     ],
   },
 };
