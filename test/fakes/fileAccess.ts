@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { dirname } from 'node:path/posix';
+import { basename, dirname } from 'node:path/posix';
 
 import { Platform } from 'react-native';
 
@@ -37,6 +37,11 @@ function writeBytes(path: string, bytes: Buffer) {
 
 export const FileSystem = {
   exists: async (path: string) => files.has(path) || directories.has(path),
+
+  ls: async (path: string) =>
+    [...files.keys()]
+      .filter((filePath) => dirname(filePath) === path)
+      .map((filePath) => basename(filePath)),
 
   stat: async (path: string) => ({ size: readBytes(path).length }),
 

@@ -29,7 +29,7 @@ async function convertHtml(html: string, fileName: string): Promise<TemporaryFil
     // This also rejects when iOS has resolved without writing the file.
     await FileSystem.mv(filePath, exportPath);
   } catch (error) {
-    // Sign-out and data deletion empty only the export directory.
+    // Sign-out and data deletion do not empty the temporary directory of iOS.
     await deletePath(filePath);
     throw error;
   }

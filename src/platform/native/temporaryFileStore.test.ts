@@ -39,6 +39,14 @@ test('deletes the exported files and no others', async () => {
   expect([...files.keys()]).toEqual(['/app data/cache/other']);
 });
 
+test('deletes the PDF of a conversion that did not finish', async () => {
+  files.set('/app data/cache/PDF_1234.pdf', Buffer.from('%PDF'));
+
+  await nativeTemporaryFileStore.deleteAllFiles();
+
+  expect(files.size).toBe(0);
+});
+
 test('accepts two concurrent deletions', async () => {
   await writeFile();
 
