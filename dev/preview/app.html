@@ -29,6 +29,14 @@
       #root {
         display: flex;
       }
+      /* A sheet focuses its scroll view when it opens. */
+      [tabindex]:not([role], input, textarea) {
+        outline: none;
+      }
+      .scaled-text {
+        font-size: var(--font-size) !important;
+        line-height: var(--line-height) !important;
+      }
     </style>
   </head>
   <body>

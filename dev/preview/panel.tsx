@@ -19,6 +19,8 @@ import { browserStorage, browserTokenStore } from '../standIns/storage';
 
 type SampleAccount = (typeof samples.accounts)[number];
 
+const regionNames = new Intl.DisplayNames('en', { type: 'region' });
+
 function restartApp(): void {
   document.querySelector('iframe')?.contentWindow?.location.reload();
 }
@@ -94,12 +96,14 @@ function Panel() {
         <output>{errorMessage}</output>
       </div>
       <span>
-        Access code <code>{samples.accessCode.code}</code> ({samples.accessCode.country})
+        Access code <code>{samples.accessCode.code}</code>, country:{' '}
+        {regionNames.of(samples.accessCode.country)}
       </span>
       <SettingSelect name="connection" label="Connection" />
       <SettingSelect name="notificationPermission" label="Notification permission" />
       <SettingSelect name="api" label="API" />
       <SettingSelect name="languageTag" label="Language" onChange={restartApp} />
+      <SettingSelect name="fontScale" label="Text size" onChange={restartApp} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-const SETTINGS_KEY = 'preview/settings';
+export const SETTINGS_KEY = 'preview/settings';
 
 export const SETTING_OPTIONS = {
   connection: { online: 'Online', offline: 'Offline' },
@@ -16,6 +16,7 @@ export const SETTING_OPTIONS = {
     'en-US': 'English (US)',
     'de-DE': 'Deutsch',
   },
+  fontScale: { '1.0': '100%', '1.3': '130%', '1.5': '150%', '2.0': '200%' },
 };
 
 /** The panel writes these settings and the stand-ins in the app's frame read them. */
@@ -28,6 +29,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   notificationPermission: 'undetermined',
   api: 'real',
   languageTag: 'browser',
+  fontScale: '1.0',
 };
 
 export function readSettings(): PreviewSettings {
