@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { hasStatus, isTransientError, SignInRequiredError, UnreachableError } from '@/api/errors';
+import { StorageReadError } from '@/storage/userStorage';
 import { StorageWriteError } from '@/store/userDataStore';
 
 import { Banner } from './ui/Banner';
@@ -45,6 +46,16 @@ export function ErrorBanner({ error, onRetry }: ErrorBannerProps) {
   }
   if (error instanceof SignInRequiredError) {
     return <SignInRequiredBanner />;
+  }
+  if (error instanceof StorageReadError) {
+    const messageKey = error.isAppOutdated ? 'outdatedMessage' : 'message';
+    return (
+      <Banner
+        tone="error"
+        title={t('common.unreadableStorage.title')}
+        message={t(`common.unreadableStorage.${messageKey}`)}
+      />
+    );
   }
   return (
     <Banner

@@ -9,12 +9,13 @@ import { Text } from '../ui/Text';
 
 const SIZES = {
   large: { diameter: 150, strokeWidth: 14, shortLabel: 'displayMedium', longLabel: 'displaySmall' },
-  compact: {
+  medium: {
     diameter: 112,
     strokeWidth: 10,
     shortLabel: 'displaySmall',
     longLabel: 'headlineMedium',
   },
+  small: { diameter: 84, strokeWidth: 8, shortLabel: 'headlineMedium', longLabel: 'titleLarge' },
 } as const;
 const MAX_SHORT_LABEL_LENGTH = 3;
 const FILL_DURATION_MS = 350;

@@ -6,6 +6,7 @@ import { getDayCountY, getMaxDayCount, hasTwoBars, listGridDayCounts } from '@/d
 import type { TimelineWindow } from '@/domain/timeline';
 import { useAppTheme } from '@/theme/theme';
 
+import { Caption } from '../ui/Caption';
 import { useCardContentWidth } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -16,10 +17,22 @@ const PLOT_HEIGHT = 176;
 const AXIS_WIDTH = 20;
 const GRID_ROW_HEIGHT = 16;
 const MIN_SLOT_WIDTH = 26;
-const VISIBLE_SLOT_COUNT = 9;
+const DESCRIBED_WINDOW_COUNT = 9;
 
 function getSlotCount(window: TimelineWindow): number {
   return hasTwoBars(window) ? 1.6 : 1;
+}
+
+/** Counts the slots of the newest windows that fit whole, because a cut "12" would read as "2". */
+function countVisibleSlots(windowsNewestFirst: TimelineWindow[], plotWidth: number): number {
+  let slotCount = 0;
+  for (const window of windowsNewestFirst) {
+    if ((slotCount + getSlotCount(window)) * MIN_SLOT_WIDTH > plotWidth) {
+      break;
+    }
+    slotCount += getSlotCount(window);
+  }
+  return slotCount;
 }
 
 function Grid({ maxDayCount }: { maxDayCount: number }) {
@@ -50,11 +63,11 @@ export function WindowGraph({ timeline }: { timeline: readonly TimelineWindow[] 
   const maxDayCount = getMaxDayCount(timeline);
   const slotCount = timeline.reduce((sum, window) => sum + getSlotCount(window), 0);
   const isScrollable = slotCount * MIN_SLOT_WIDTH > plotWidth;
-  // Half a bar at the edge shows that the graph continues.
-  const slotWidth = plotWidth / (isScrollable ? VISIBLE_SLOT_COUNT - 0.5 : slotCount);
+  const windowsNewestFirst = [...timeline].reverse();
+  const slotWidth = plotWidth / countVisibleSlots(windowsNewestFirst, plotWidth);
   const description = [
     t('diary.graph.title'),
-    ...timeline.slice(-VISIBLE_SLOT_COUNT).map((window) => describeWindow(t, window)),
+    ...timeline.slice(-DESCRIBED_WINDOW_COUNT).map((window) => describeWindow(t, window)),
     t('diary.graph.tableHint'),
   ].join('. ');
 
@@ -72,9 +85,9 @@ export function WindowGraph({ timeline }: { timeline: readonly TimelineWindow[] 
         <FlatList
           horizontal
           inverted
-          data={[...timeline].reverse()}
+          data={windowsNewestFirst}
           keyExtractor={(window) => String(window.windowNumber)}
-          initialNumToRender={isScrollable ? VISIBLE_SLOT_COUNT : timeline.length}
+          initialNumToRender={Math.ceil(plotWidth / slotWidth)}
           windowSize={3}
           scrollEnabled={isScrollable}
           tabIndex={0}
@@ -87,11 +100,11 @@ export function WindowGraph({ timeline }: { timeline: readonly TimelineWindow[] 
           )}
         />
       </View>
-      <Text variant="bodySmall" color="textMuted" align="center">
+      <Caption align="center">
         {isScrollable
           ? `${t('diary.graph.axis')}. ${t('diary.graph.scrollHint')}`
           : t('diary.graph.axis')}
-      </Text>
+      </Caption>
     </Column>
   );
 }

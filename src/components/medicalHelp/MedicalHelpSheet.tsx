@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { spacing } from '@/theme/metrics';
 import { TONES } from '@/theme/tones';
 
@@ -19,11 +20,12 @@ const URGENCY_TIERS = [
 
 function UrgencySection({ urgency, icon, tone }: (typeof URGENCY_TIERS)[number]) {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const contentColor = TONES[tone].content;
   return (
     <Column gap="md">
       <Card tone={tone} style={styles.header}>
-        <Icon path={icon} size={28} color={contentColor} />
+        {!hasLargeText && <Icon path={icon} size={28} color={contentColor} />}
         <Column fill>
           <Text role="heading" variant="titleMedium" color={contentColor}>
             {t(`medicalHelp.${urgency}.title`)}

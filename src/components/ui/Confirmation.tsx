@@ -57,7 +57,7 @@ export function Confirmation({
     >
       <Column gap="md" style={styles.question}>
         <IconTile path={icon} size={72} tone={isDestructive ? 'error' : 'primary'} isRound />
-        <Text role="heading" variant="headlineSmall" align="center" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="headlineSmall" align="center">
           {title}
         </Text>
         <Text color="onSurfaceVariant" align="center">
@@ -78,5 +78,5 @@ export function ConfirmationSheet(props: ConfirmationProps) {
 }
 
 const styles = StyleSheet.create({
-  question: { alignItems: 'center', paddingTop: spacing.md },
+  question: { alignItems: 'center', paddingVertical: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { useLayout } from '@/hooks/useLayout';
 
+import { Caption } from './Caption';
 import { IconTile } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -18,9 +19,7 @@ export function DetailRow({ icon, title, caption }: DetailRowProps) {
       {!hasLargeText && <IconTile path={icon} />}
       <Column fill>
         <Text variant="titleSmall">{title}</Text>
-        <Text variant="bodySmall" color="onSurfaceVariant">
-          {caption}
-        </Text>
+        <Caption>{caption}</Caption>
       </Column>
     </Row>
   );

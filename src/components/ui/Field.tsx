@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { CONTROL_HEIGHT, radii } from '@/theme/metrics';
 
+import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -47,11 +48,7 @@ export function Field({
         <Row gap="sm" style={styles.topAligned}>
           <Column fill>
             {error !== undefined && <FieldError message={error} />}
-            {error === undefined && hint !== undefined && (
-              <Text variant="bodySmall" color="textMuted">
-                {hint}
-              </Text>
-            )}
+            {error === undefined && hint !== undefined && <Caption>{hint}</Caption>}
           </Column>
           {counter}
         </Row>

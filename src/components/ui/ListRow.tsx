@@ -7,6 +7,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { spacing } from '@/theme/metrics';
 import type { Tone } from '@/theme/tones';
 
+import { Caption } from './Caption';
 import { Icon, IconTile } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -28,11 +29,7 @@ function RowContent({ title, caption, icon, tone }: RowContentProps) {
         <Text variant="titleSmall" color={tone === 'error' ? 'error' : 'onSurface'}>
           {title}
         </Text>
-        {caption !== undefined && (
-          <Text variant="bodySmall" color="textMuted">
-            {caption}
-          </Text>
-        )}
+        {caption !== undefined && <Caption>{caption}</Caption>}
       </Column>
     </>
   );

@@ -46,6 +46,7 @@ export function SegmentedControl<Value extends string>({
               variant="labelLarge"
               color={isSelected ? 'onPrimaryContainer' : 'textMuted'}
               align="center"
+              maxFontSizeMultiplier={1.4}
             >
               {segment.label}
             </Text>

@@ -13,7 +13,6 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayout } from '@/hooks/useLayout';
 import { useSheetRegistration } from '@/hooks/useOpenSheets';
 import { radii, shadows, spacing } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
@@ -101,7 +100,7 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
   return (
     <Row gap="sm" style={styles.header}>
       <Column fill>
-        <Text role="heading" variant="headlineSmall" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="headlineSmall">
           {title}
         </Text>
         {subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>}
@@ -112,22 +111,17 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
 }
 
 interface SheetContentProps {
-  /** Stays above the keyboard. With large text it scrolls, since it could fill the screen. */
+  /** Follows the content, so that nobody agrees to a text before reaching its end. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 export function SheetContent({ footer, children }: SheetContentProps) {
-  const { hasLargeText } = useLayout();
-  const footerView = footer !== undefined && <View style={styles.footer}>{footer}</View>;
   return (
-    <>
-      <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} style={styles.scrollArea}>
-        <View style={styles.content}>{children}</View>
-        {hasLargeText && footerView}
-      </ScrollView>
-      {!hasLargeText && footerView}
-    </>
+    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} style={styles.scrollArea}>
+      <View style={styles.content}>{children}</View>
+      {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+    </ScrollView>
   );
 }
 
@@ -162,10 +156,5 @@ const styles = StyleSheet.create({
   scrollArea: { flexGrow: 0 },
   header: { marginRight: -spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -40,7 +40,7 @@ export const auth: typeof english = {
     subtitle: 'Dein Tagebuch bleibt auf diesem Handy, solange du es nicht selbst teilst.',
     passwordHint: 'Mindestens {{minLength}} Zeichen, gern mehrere Wörter.',
     acceptTerms:
-      'Ich akzeptiere die Nutzungsbedingungen und habe die Hinweise zum Datenschutz gelesen.',
+      'Ich akzeptiere die Nutzungs\u00ADbedingungen und habe die Hinweise zum Datenschutz gelesen.',
     acceptMedicalNotice: 'Mir ist bewusst, dass Ebba keine ärztliche Beratung ersetzt.',
     submit: 'Konto erstellen',
     changeCode: 'Anderen Code eingeben',

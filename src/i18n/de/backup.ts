@@ -9,7 +9,7 @@ export const backup: typeof english = {
     lastExported: 'Letzte Sicherung: {{date}}',
     restoreCaption: 'Eine Sicherung einlesen',
     localOnly:
-      'Dein Tagebuch liegt nur auf diesem Handy und ist nicht im Cloud-Backup enthalten. Exportiere es ab und zu, damit nichts verloren geht.',
+      'Dein Tagebuch liegt nur auf diesem Handy und ist nicht in der Cloud-Sicherung enthalten. Exportiere es ab und zu, damit nichts verloren geht.',
   },
   contents: {
     entries_one: '{{count}} Eintrag im Tagebuch',
@@ -45,10 +45,10 @@ export const backup: typeof english = {
     privacy:
       'Die Datei entsteht auf deinem Handy, und Ebba lädt sie nie hoch. Sie hat kein Passwort: Wer sie hat, kann sie lesen.',
     failed:
-      'Ebba konnte den Export nicht abschließen. Prüfe den freien Speicher und versuche es noch einmal.',
+      'Ebba konnte den Export nicht abschließen. Prüfe den freien Speicher und versuche es erneut.',
   },
   restore: {
-    title: 'Wiederherstellen',
+    title: 'Wieder\u00ADherstellen',
     introduction: {
       title: 'Hol dein Tagebuch zurück',
       message: 'Wähle eine Sicherung aus. Du siehst, was sie enthält, bevor sich etwas ändert.',
@@ -100,7 +100,7 @@ export const backup: typeof english = {
   errors: {
     title: 'Es wurde nichts geändert',
     unreadable:
-      'Ebba konnte diese Datei nicht öffnen. Liegt sie in einer Cloud oder E-Mail, lade sie zuerst herunter und versuche es noch einmal.',
+      'Ebba konnte diese Datei nicht öffnen. Liegt sie in einer Cloud oder E-Mail, lade sie zuerst herunter und versuche es erneut.',
     tooLarge:
       'Diese Datei ist größer als {{maxMegabytes}} MB und damit zu groß für eine Ebba-Sicherung.',
     empty: 'Diese Datei ist leer. Lade sie erneut herunter oder exportiere eine neue Sicherung.',

@@ -7,6 +7,7 @@ export const common: typeof english = {
     cancel: 'Abbrechen',
     close: 'Schließen',
     continue: 'Weiter',
+    delete: 'Löschen',
     done: 'Fertig',
     notNow: 'Jetzt nicht',
     retry: 'Erneut versuchen',
@@ -51,6 +52,7 @@ export const common: typeof english = {
     cancel: 'Weiter bearbeiten',
   },
   errors: {
+    invalidFields: 'Prüfe die markierten Felder.',
     tooLong: 'Verwende höchstens {{maxLength}} Zeichen.',
     storageWrite:
       'Ebba konnte das nicht auf deinem Handy speichern. Prüfe den freien Speicher und versuche es erneut.',

@@ -13,7 +13,7 @@ export const diary: typeof english = {
   calendar: {
     previousMonth: 'Voriger Monat',
     nextMonth: 'Nächster Monat',
-    chooseMonth: 'Zu einem Monat',
+    chooseMonth: 'Monat auswählen',
     dayStates: {
       none: 'keine Blutung',
       spotting: 'Schmierblutung',
@@ -23,18 +23,19 @@ export const diary: typeof english = {
   },
   table: {
     inProgress: 'Läuft noch',
-    showEarlier: 'Frühere Tage zeigen',
-    counts: '{{bleeding}} Blutung, {{spotting}} Schmierblutung, {{notRecorded}} nicht erfasst',
+    showEarlier: 'Frühere Tage anzeigen',
+    counts:
+      '{{bleeding}}×\u00A0Blutung, {{spotting}}×\u00A0Schmierblutung, {{notRecorded}}×\u00A0nicht\u00A0erfasst',
   },
   graph: {
     title: 'Tage mit Blutung oder Schmierblutung',
-    axis: 'Jede Zahl steht für 30 Tage ab der Einlage',
+    axis: 'Jeder Balken steht für 30 Tage ab der Einlage',
     scrollHint: 'Wische seitwärts zu früheren Tagen.',
     tableHint: 'Die Tabelle nennt alle Zahlen.',
   },
   entry: {
     level: 'Stärke der Blutung',
-    levelRequired: 'Wähle keine, Schmierblutung oder Blutung.',
+    levelRequired: 'Wähle „Keine“, „Schmierblutung“ oder „Blutung“.',
     note: 'Notiz (optional)',
     noteHint: 'Notizen bleiben auf diesem Handy.',
     saved: 'Eintrag gespeichert',

@@ -23,6 +23,6 @@ export const home: typeof english = {
     },
     meal: { title: 'Iss und trink vorher etwas', caption: 'Manchen ist danach kurz schwindelig.' },
     addAppointment: 'Termin eintragen',
-    addAppointmentCaption: 'Ebba erinnert dich daran.',
+    addAppointmentCaption: 'Ebba erinnert dich daran',
   },
 };

@@ -68,7 +68,7 @@ export const legal: typeof english = {
       },
       {
         heading: 'Wenn du Bedenken hast',
-        body: 'Du hast das Recht, dich bei der Datenschutzbehörde deines Landes zu beschweren.',
+        body: 'Du hast das Recht, dich bei der Datenschutz\u00ADbehörde deines Landes zu beschweren.',
       },
     ],
   },

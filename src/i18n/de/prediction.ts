@@ -2,7 +2,7 @@ import type { prediction as english } from '../en/prediction';
 
 export const prediction: typeof english = {
   title: 'Prognose',
-  scope: 'Deine Blutungen an den Tagen 91–270',
+  scope: 'Deine Blutungen von Tag 91 bis 270',
   profiles: {
     P1_mostly_absent: {
       name: 'Kaum oder keine Blutung',
@@ -36,6 +36,7 @@ export const prediction: typeof english = {
     pending: 'Wird berechnet',
     failed: 'Neuer Versuch nötig',
     unlocked: 'Deine Prognose ist da',
+    past: 'Deine frühere Prognose',
   },
   locked: {
     title: 'Deine Prognose ist noch gesperrt',
@@ -56,7 +57,7 @@ export const prediction: typeof english = {
     missingEntriesCaption_other: 'In den Tagen 1–90 fehlen noch {{count}} Einträge.',
     supportedDevice: 'Unterstützte Spirale',
     unsupportedDeviceCaption:
-      'Die Prognose gilt nur für drei Produkte. Die Dosis steht auf deiner Patientenkarte.',
+      'Die Prognose gilt nur für drei Produkte. Die Dosis steht auf deiner Patientinnenkarte.',
     changeDevice: 'Spiralentyp ändern',
   },
   eligible: {
@@ -69,11 +70,11 @@ export const prediction: typeof english = {
     title: 'Prognose freischalten',
     introduction:
       'Ebba sendet genau diese Daten verschlüsselt an den Server und speichert sie zu deinem Konto:',
-    entries: 'Datum und Stärke für die Tage 1–90',
+    entries: 'Tage 1–90: Datum und Stärke',
     entriesCaption: '{{entryCount}} Einträge: keine, Schmierblutung oder Blutung',
     notSent:
       'Spitzname, Notizen und Erinnerungen bleiben auf diesem Handy. Du kannst im Profil jederzeit widerrufen; der Server löscht die Daten dann.',
-    pastForecast: 'Die Prognose gilt für die Tage 91–270. Bei dir sind sie alle schon vorbei.',
+    pastForecast: 'Die Prognose gilt für die Tage 91 bis 270. Bei dir sind sie alle schon vorbei.',
     agreement: 'Ich willige ein, dass Ebba diese Gesundheitsdaten für meine Prognose verwendet.',
     offline: 'Versuche es erneut, wenn du online bist.',
     unlock: 'Freischalten',
@@ -92,7 +93,7 @@ export const prediction: typeof english = {
     profileLabel: 'Dein wahrscheinliches Profil',
     checkAdviceTitle: 'Bitte lass deine Blutung abklären',
     checkAdvice:
-      'Du hast in den Tagen 61–90 an {{dayCount}} Tagen Blutung oder Schmierblutung erfasst. Unabhängig von der Prognose sind zunehmende oder häufige Blutungen ein Grund, ärztlichen Rat zu holen.',
+      'Du hast in den Tagen 61–90 an {{dayCount}} Tagen Blutung oder Schmierblutung erfasst. Unabhängig von der Prognose sind zunehmende oder häufige Blutungen ein Grund, ärztlichen Rat einzuholen.',
     forecastTitle: 'Monat für Monat',
     forecastCaption:
       'Tage mit Blutung oder Schmierblutung je 30 Tage. Die Linie zeigt die wahrscheinliche Spanne.',

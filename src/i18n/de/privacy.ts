@@ -1,7 +1,7 @@
 import type { privacy as english } from '../en/privacy';
 
 export const privacy: typeof english = {
-  placementDate: 'Dein Einlagedatum',
+  placementDate: 'Datum deiner Einlage',
   deviceType: 'Dein Spiralentyp',
   shared: {
     title: 'Was du geteilt hast',
@@ -29,8 +29,8 @@ export const privacy: typeof english = {
       withdrawn: 'Widerrufen am {{date}}. Die Daten sind gelöscht.',
     },
     coverage: {
-      prediction: 'Einlagedatum, Spiralentyp sowie Datum und Stärke der Tage 1–90.',
-      study: 'Einlagedatum, Spiralentyp sowie Datum und Stärke der Tage 90–270.',
+      prediction: 'Datum der Einlage, Spiralentyp sowie Datum und Stärke der Tage 1–90.',
+      study: 'Datum der Einlage, Spiralentyp sowie Datum und Stärke der Tage 90–270.',
       feedback: 'Die Bewertungen und Texte, die du gesendet hast.',
     },
   },
@@ -104,9 +104,8 @@ export const privacy: typeof english = {
     notMedical:
       'Wir können nicht antworten und nicht medizinisch beraten. Besprich Beschwerden und Nebenwirkungen bitte mit deiner Ärztin oder deinem Arzt.',
     consent:
-      'Ich willige ein, dass Ebba meine Bewertung und meinen Text an den Server sendet und mit meinem Konto speichert, um die App zu verbessern. Ich kann das im Profil widerrufen.',
+      'Ich willige ein, dass Ebba meine Bewertung und meinen Text an den Server sendet und zu meinem Konto speichert, um die App zu verbessern. Ich kann das im Profil widerrufen.',
     consentRequired: 'Setze das Häkchen, um dein Feedback zu senden.',
-    incomplete: 'Bitte prüfe die markierten Felder.',
     send: 'Feedback senden',
     outcomes: {
       sent: { title: 'Danke', message: 'Dein Feedback wurde gesendet.' },
@@ -130,9 +129,10 @@ export const privacy: typeof english = {
     phoneCaption: 'Tagebuch, Notizen, Prognose, Erinnerungen, Berichte und Einstellungen',
     serverTitle: 'Vom Server: innerhalb von 30 Tagen',
     serverCaption: 'Dein Konto und alles, was du geteilt hast',
-    keptFiles: 'Dateien, die du außerhalb von Ebba gespeichert oder versendet hast, bleiben.',
+    keptFiles:
+      'Dateien, die du außerhalb von Ebba gespeichert oder versendet hast, bleiben erhalten.',
     offline:
-      'Du bist offline. Ebba sendet den Antrag an den Server, sobald die App offen und online ist.',
+      'Du bist offline. Ebba sendet die Anfrage an den Server, sobald die App offen und online ist.',
     signInRequired:
       'Melde dich zuerst an, um auch dein Konto zu löschen. Sonst wird nur auf diesem Handy gelöscht.',
     exportFirst: 'Zuerst Tagebuch exportieren',
@@ -144,19 +144,19 @@ export const privacy: typeof english = {
         'Ebba konnte das Löschen auf diesem Handy nicht beenden und versucht es beim nächsten Start erneut.',
     },
     waiting: {
-      title: 'Dein Löschantrag wartet',
+      title: 'Deine Löschanfrage wartet',
       message:
         'Deine Daten sind von diesem Handy gelöscht, aber der Server hat noch nicht bestätigt. Lass Ebba installiert und öffne die App, wenn du online bist.',
     },
     confirmed: {
       title: 'Dein Konto ist geschlossen',
       message:
-        'Deine Daten sind von diesem Handy gelöscht. Der Server entfernt seine innerhalb von 30 Tagen.',
+        'Deine Daten sind von diesem Handy gelöscht. Vom Server werden sie innerhalb von 30 Tagen entfernt.',
     },
     refused: {
       title: 'Dein Konto wurde nicht gelöscht',
       message:
-        'Deine Daten sind von diesem Handy gelöscht, aber der Server hat den Antrag nicht angenommen. Melde dich an und wähle noch einmal „Meine Daten löschen“.',
+        'Deine Daten sind von diesem Handy gelöscht, aber der Server hat die Anfrage nicht angenommen. Melde dich an und wähle noch einmal „Meine Daten löschen“.',
     },
   },
 };

@@ -50,16 +50,15 @@ export const profile: typeof english = {
       explanation:
         'Die Dosis steht auf Patientinnenkarte oder Rezept. Du kannst das später ändern.',
     },
-    restore: 'Sicherung wiederherstellen',
+    restore: 'Sicherung wieder\u00ADherstellen',
     restoreCaption: 'Ebba schon auf einem anderen Handy genutzt?',
   },
   edit: {
     title: 'Profil bearbeiten',
     saved: 'Profil gespeichert',
-    invalidFields: 'Prüfe das markierte Feld oben.',
   },
   placement: {
-    title: 'Meine Spirale ist eingesetzt',
+    title: 'Spirale ist eingesetzt',
     introduction: 'Prüfe Datum und Spiralentyp, dann kann dein Tagebuch beginnen.',
     saved: 'Dein Tagebuch hat begonnen',
   },

@@ -52,7 +52,7 @@ export const reminders: typeof english = {
     replacement: {
       title: 'Wechsel fällig',
       advice:
-        'Nach ihrer Dosis muss deine Spirale bis zum {{date}} gewechselt werden. Lass dir das Datum von der Praxis bestätigen, die sie eingelegt hat: Es kann früher liegen, etwa bei der Behandlung starker Regelblutungen.',
+        'Nach ihrer Dosis muss deine Spirale bis zum {{date}} gewechselt werden. Lass dir das Datum von der Praxis bestätigen, die sie eingesetzt hat: Es kann früher liegen, etwa bei der Behandlung starker Regelblutungen.',
     },
   },
   fittingCaption: 'Trage deinen Termin ein',
@@ -71,7 +71,6 @@ export const reminders: typeof english = {
     saved: 'Erinnerung gespeichert',
   },
   errors: {
-    summary: 'Noch nicht gespeichert. Prüfe die markierten Felder.',
     titleMissing: 'Gib der Erinnerung einen Titel.',
     titleTooLong: '$t(common.errors.tooLong)',
     dateOutOfRange: 'Wähle ein Datum zwischen den Jahren 2000 und 2099.',
@@ -82,7 +81,6 @@ export const reminders: typeof english = {
     action: 'Erinnerung löschen',
     title: 'Diese Erinnerung löschen?',
     message: 'Ebba erinnert dich dann nicht mehr an „{{title}}“.',
-    confirm: 'Löschen',
     done: 'Erinnerung gelöscht',
   },
   calendar: {
@@ -115,7 +113,7 @@ export const reminders: typeof english = {
   dailyOffer: {
     title: 'Hilft dir eine tägliche Erinnerung?',
     predictionMessage:
-      'Deine Prognose braucht 80 der ersten 90 Tage, 11 fehlende Tage sind also zu viel. Ebba kann dich um {{time}} erinnern, wenn dein Eintrag noch fehlt.',
+      'Deine Prognose braucht 80 der ersten 90 Tage; 11 fehlende Tage wären also zu viele. Ebba kann dich um {{time}} erinnern, wenn dein Eintrag noch fehlt.',
     message: 'Ebba kann dich um {{time}} erinnern, wenn dein Eintrag noch fehlt.',
     accept: 'Erinnere mich',
     decline: 'Nicht nötig',
@@ -127,9 +125,9 @@ export const reminders: typeof english = {
     gemsCaption: 'Bei neuen Gems, höchstens einmal am Tag',
     daily: 'Tägliche Erinnerung',
     dailyCaption: 'Nur an Tagen, die im Tagebuch noch fehlen',
-    unplacedCaption: 'Beginnt, sobald deine Spirale eingelegt ist',
+    unplacedCaption: 'Beginnt, sobald deine Spirale eingesetzt ist',
     dailyTime: 'Uhrzeit der Erinnerung',
-    details: 'Details in Mitteilungen zeigen',
+    details: 'Details in Mitteilungen anzeigen',
     detailsOffCaption: 'Mitteilungen und Kalendereinträge bleiben neutral',
     detailsOnCaption: 'Titel können auf dem Sperrbildschirm und im Kalender erscheinen',
   },
@@ -143,7 +141,7 @@ export const reminders: typeof english = {
     reminderBody: 'Öffne Ebba, um sie anzusehen.',
     diaryTitle: 'Ein Moment für heute',
     diaryDetailedTitle: 'Heute fehlt noch in deinem Tagebuch',
-    diaryBody: 'Einmal Tippen in Ebba genügt.',
+    diaryBody: 'Ein Tippen in Ebba genügt.',
     gemTitle: 'Etwas Neues zum Lesen',
     gemBody: 'Schau in Ebba bei den Gems vorbei.',
   },

@@ -55,7 +55,6 @@ export const report: typeof english = {
     saveAsFile: 'Als Datei speichern',
     fileConfirmation: 'PDF gespeichert',
     delete: 'Bericht löschen',
-    confirmDelete: 'Löschen',
     deleteTitle: 'Diesen Bericht löschen?',
     deleteMessage: 'Dein Tagebuch und bereits geteilte Kopien bleiben unverändert.',
     deleteConfirmation: 'Bericht gelöscht',

@@ -10,7 +10,7 @@ export const study: typeof english = {
     failed: 'Etwas konnte nicht gesendet werden.',
     completed: 'Abgeschlossen. Danke für deine Teilnahme.',
     otherPlacement:
-      'Pausiert. Du bist mit einem anderen Einlagedatum oder Spiralentyp beigetreten.',
+      'Pausiert. Du bist mit einem anderen Datum der Einlage oder Spiralentyp beigetreten.',
     withdrawing: 'Es werden keine Tage mehr übertragen. Dein Widerruf wartet auf den Versand.',
     withdrawn: 'Du hast die Studie verlassen.',
     available: 'Teile die Tage 90–270 und hilf, die Prognose zu prüfen.',
@@ -24,8 +24,8 @@ export const study: typeof english = {
   consent: {
     title: 'An der Studie teilnehmen?',
     introduction:
-      'Die Studie prüft, wie gut Ebbas Prognose im Alltag zutrifft. Sie ist freiwillig, und Ebba funktioniert auch ohne sie. Wenn du teilnimmst, sendet Ebba Folgendes verschlüsselt und speichert es mit deinem Konto:',
-    entries: 'Datum und Stärke der Tage 90–270',
+      'Die Studie prüft, wie gut Ebbas Prognose im Alltag zutrifft. Sie ist freiwillig, und Ebba funktioniert auch ohne sie. Wenn du teilnimmst, sendet Ebba Folgendes verschlüsselt und speichert es zu deinem Konto:',
+    entries: 'Tage 90–270: Datum und Stärke',
     entriesCaption: 'Sobald du sie einträgst, änderst oder löschst, bis zum {{endDate}}',
     recipients:
       'Das Studienteam erhält unter einem Pseudonym die Stärke je Tagesnummer, deinen Spiralentyp, dein Land und deine Prognose, falls du sie freigeschaltet hast.',

@@ -5,6 +5,7 @@ export const common = {
     cancel: 'Cancel',
     close: 'Close',
     continue: 'Continue',
+    delete: 'Delete',
     done: 'Done',
     notNow: 'Not now',
     retry: 'Try again',
@@ -47,6 +48,7 @@ export const common = {
     cancel: 'Keep editing',
   },
   errors: {
+    invalidFields: 'Check the marked fields.',
     tooLong: 'Use at most {{maxLength}} characters.',
     storageWrite: 'Ebba could not save this on your phone. Check your free storage and try again.',
     unreachable: 'Ebba could not reach its server. Check your connection and try again.',

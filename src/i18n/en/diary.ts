@@ -7,7 +7,7 @@ export const diary = {
     title: 'Your diary starts with your placement',
     message: 'Once your coil is in place, you can log each day with one tap.',
   },
-  forecast: 'Forecast',
+  forecast: 'Prediction',
   calendar: {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
@@ -22,11 +22,12 @@ export const diary = {
   table: {
     inProgress: 'In progress',
     showEarlier: 'Show earlier days',
-    counts: '{{bleeding}} bleeding, {{spotting}} spotting, {{notRecorded}} not recorded',
+    counts:
+      '{{bleeding}}\u00A0bleeding, {{spotting}}\u00A0spotting, {{notRecorded}}\u00A0not\u00A0recorded',
   },
   graph: {
     title: 'Days with bleeding or spotting',
-    axis: 'Each number is 30 days, counted from placement',
+    axis: 'Each bar covers 30 days, counted from placement',
     scrollHint: 'Swipe sideways for earlier days.',
     tableHint: 'The table lists every number.',
   },
@@ -45,7 +46,7 @@ export const diary = {
   },
   backfill: {
     title: 'Fill in missed days',
-    introduction: "Leave a day empty if you don't remember.",
+    introduction: 'Leave a day empty if you do not remember.',
     sameForAll: 'Same for all {{count}} days',
     completeTitle: 'No days are missing',
     completeMessage: 'Your diary is up to date.',

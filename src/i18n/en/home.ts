@@ -24,6 +24,6 @@ export const home = {
       caption: 'Some people feel dizzy for a short while afterwards.',
     },
     addAppointment: 'Add your appointment',
-    addAppointmentCaption: 'Ebba will remind you.',
+    addAppointmentCaption: 'Ebba will remind you',
   },
 };

@@ -42,11 +42,11 @@ export const legal = {
       },
       {
         heading: 'If you unlock the prediction',
-        body: 'With your consent, the server receives your placement date, your type of coil, and the date and level of each entry from day 1 to day 90. It works out your prediction and stores it.',
+        body: 'With your consent, the server receives your placement date, your coil type, and the date and level of each entry from day 1 to day 90. It works out your prediction and stores it.',
       },
       {
         heading: 'If you join the study',
-        body: 'With your consent, the server receives your placement date, your type of coil, and the date and level of each entry from day 90 to day 270. They are used to check how well predictions match real life.',
+        body: 'With your consent, the server receives your placement date, your coil type, and the date and level of each entry from day 90 to day 270. They are used to check how well predictions match real life.',
       },
       {
         heading: 'If you send feedback',
@@ -58,7 +58,7 @@ export const legal = {
       },
       {
         heading: 'Changing your mind',
-        body: 'In Profile you can see what the server holds, export your data and withdraw a consent. The server records each consent and withdrawal. When you withdraw, it deletes the entries, prediction, placement date and type of coil that no other consent covers.',
+        body: 'In Profile you can see what the server holds, export your data and withdraw a consent. The server records each consent and withdrawal. When you withdraw, it deletes the entries, prediction, placement date and coil type that no other consent covers.',
       },
       {
         heading: 'Deleting your data',
@@ -83,7 +83,7 @@ export const legal = {
       },
       {
         heading: 'Nobody monitors your diary',
-        body: 'No healthcare professional is alerted by what you log or by your feedback. Never wait with a symptom because of something that Ebba shows.',
+        body: 'No healthcare professional is alerted by what you log or by your feedback. Never put off getting help because of something that Ebba shows.',
       },
       {
         heading: 'If something feels wrong',

@@ -1,6 +1,6 @@
 export const prediction = {
   title: 'Prediction',
-  scope: 'Your bleeding forecast for days 91–270',
+  scope: 'Your likely bleeding on days 91–270',
   profiles: {
     P1_mostly_absent: {
       name: 'Little or no bleeding',
@@ -20,8 +20,9 @@ export const prediction = {
   },
   estimate_one: 'about {{count}} day, likely {{lowerBound}}–{{upperBound}}',
   estimate_other: 'about {{count}} days, likely {{lowerBound}}–{{upperBound}}',
-  pastEstimate_one: 'the forecast was about {{count}} day, likely {{lowerBound}}–{{upperBound}}',
-  pastEstimate_other: 'the forecast was about {{count}} days, likely {{lowerBound}}–{{upperBound}}',
+  pastEstimate_one: 'the prediction was about {{count}} day, likely {{lowerBound}}–{{upperBound}}',
+  pastEstimate_other:
+    'the prediction was about {{count}} days, likely {{lowerBound}}–{{upperBound}}',
   disclaimer:
     'The prediction is a statistical estimate from published trial figures. It has not been clinically validated, is not a diagnosis and does not replace advice from a healthcare professional.',
   status: {
@@ -34,6 +35,7 @@ export const prediction = {
     pending: 'Working it out',
     failed: 'Needs another try',
     unlocked: 'Your prediction is ready',
+    past: 'Your earlier prediction',
   },
   locked: {
     title: 'Your prediction is still locked',
@@ -71,7 +73,7 @@ export const prediction = {
     notSent:
       'Your nickname, notes and reminders stay on this phone. You can withdraw in Profile at any time, and the server then deletes this data.',
     pastForecast:
-      'The forecast covers days 91–270. For you, all of those days have already passed.',
+      'The prediction covers days 91–270. For you, all of those days have already passed.',
     agreement: 'I agree that Ebba uses this health data to work out my prediction.',
     offline: 'Try again when you are back online.',
     unlock: 'Unlock',
@@ -89,7 +91,7 @@ export const prediction = {
     profileLabel: 'Your likely profile',
     checkAdviceTitle: 'Please have your bleeding checked',
     checkAdvice:
-      'You logged {{dayCount}} days of bleeding or spotting in days 61–90. Whatever the forecast says, bleeding that increases or stays frequent is a reason to talk to your healthcare professional.',
+      'You logged {{dayCount}} days of bleeding or spotting in days 61–90. Whatever the prediction says, bleeding that increases or stays frequent is a reason to talk to your healthcare professional.',
     forecastTitle: 'Month by month',
     forecastCaption:
       'Days with bleeding or spotting in each 30 days. The line shows the likely range.',
@@ -97,7 +99,7 @@ export const prediction = {
     methodTitle: 'How it is worked out',
     method:
       'Ebba compares your first 90 days with published results from clinical trials of the same dose. Like a growth chart, it carries your position forward, a little closer to the average each month. The range is designed to hold for about 8 in 10 people, so your own bleeding can fall outside it.',
-    unlockDate: 'Unlocked on {{date}}. Later changes to your diary do not change it.',
+    unlockDate: 'Unlocked on {{date}}. Later changes to your diary do not affect it.',
     createReport: 'Create report',
   },
 };

@@ -11,7 +11,7 @@ export const privacy = {
     introduction:
       'Diary days leave this phone only with your consent. Ebba never sends your nickname, notes, reminders or reports to its server.',
     offline: 'You are offline. This is what the server held when Ebba last checked.',
-    offlineEmpty: 'Connect to see what the server holds about you.',
+    offlineEmpty: 'Go online to see what the server holds about you.',
     consentsLabel: 'Your consents',
     download: 'Download my server records',
     downloadHint: 'One JSON file with everything the server holds about you.',
@@ -103,7 +103,6 @@ export const privacy = {
     consent:
       'I agree that Ebba sends my rating and text to its server and stores them with my account to improve the app. I can withdraw this in Profile.',
     consentRequired: 'Tick the box to send your feedback.',
-    incomplete: 'Not sent yet. Please check the marked fields.',
     send: 'Send feedback',
     outcomes: {
       sent: { title: 'Thank you', message: 'Your feedback has been sent.' },

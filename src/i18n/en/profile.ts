@@ -5,7 +5,7 @@ export const profile = {
     nickname: 'Nickname',
     placementDate: 'Placement date',
     datePlaceholder: 'Choose a date',
-    deviceType: 'Type of coil',
+    deviceType: 'Coil type',
     deviceTypeHint: 'You can find the dose on your patient card.',
   },
   errors: {
@@ -53,18 +53,17 @@ export const profile = {
   edit: {
     title: 'Edit profile',
     saved: 'Profile saved',
-    invalidFields: 'Check the marked field above.',
   },
   placement: {
     title: 'My coil is in place',
-    introduction: 'Check the date and the type of coil, and your diary can begin.',
+    introduction: 'Check the date and the coil type, and your diary can begin.',
     saved: 'Your diary has started',
   },
   change: {
     title: 'Change your coil details?',
     message: 'All your entries stay on this phone.',
     study:
-      'This ends your part in the study, because it belongs to your current placement date and type of coil. The entries that you shared only for the study are removed from the server.',
+      'This ends your part in the study, because it belongs to your current placement date and coil type. The entries that you shared only for the study are removed from the server.',
     prediction:
       'Your prediction will no longer be shown, because it was made for your current details. You can unlock a new one if your diary and coil qualify.',
     confirm: 'Save changes',

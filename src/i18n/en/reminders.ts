@@ -35,7 +35,7 @@ export const reminders = {
   },
   suggestions: {
     fitting: {
-      title: 'Fitting appointment',
+      title: 'Placement appointment',
       advice: 'Enter the date and time that your practice or clinic gave you.',
     },
     firstCheckUp: {
@@ -50,7 +50,7 @@ export const reminders = {
     replacement: {
       title: 'Replacement due',
       advice:
-        'Going by its dose, your coil is due for replacement by {{date}}. Confirm the date with whoever fitted it: it can be earlier, for example if it treats heavy periods.',
+        'Going by its dose, your coil is due for replacement by {{date}}. Confirm the date with whoever placed it: it can be earlier, for example if it treats heavy periods.',
     },
   },
   fittingCaption: 'Add the date you were given',
@@ -69,7 +69,6 @@ export const reminders = {
     saved: 'Reminder saved',
   },
   errors: {
-    summary: 'Not saved yet. Check the marked fields.',
     titleMissing: 'Give the reminder a title.',
     titleTooLong: '$t(common.errors.tooLong)',
     dateOutOfRange: 'Choose a date between the years 2000 and 2099.',
@@ -80,7 +79,6 @@ export const reminders = {
     action: 'Delete reminder',
     title: 'Delete this reminder?',
     message: 'Ebba will no longer remind you of “{{title}}”.',
-    confirm: 'Delete',
     done: 'Reminder deleted',
   },
   calendar: {

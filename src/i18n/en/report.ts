@@ -52,7 +52,6 @@ export const report = {
     saveAsFile: 'Save as file',
     fileConfirmation: 'PDF saved',
     delete: 'Delete report',
-    confirmDelete: 'Delete',
     deleteTitle: 'Delete this report?',
     deleteMessage: 'Your diary and any copies that you have shared stay as they are.',
     deleteConfirmation: 'Report deleted',

@@ -38,6 +38,15 @@ describe('while signed out', () => {
     expect(screen.getByText('What should Ebba call you?')).toBeOnTheScreen();
   });
 
+  test('explains that the stored diary is unreadable', async () => {
+    const phone = await renderWelcome();
+    phone.storage.values.set(`user/${USER.id}/diary/2027-02`, '{"version":1,"da');
+
+    await signInFromWelcome(USER);
+
+    expect(screen.getByText('Ebba could not open your diary')).toBeOnTheScreen();
+  });
+
   test('shows a failed keychain write', async () => {
     const phone = await renderWelcome();
     jest.spyOn(phone.tokenStore, 'writeToken').mockRejectedValue(new Error('Keystore error'));

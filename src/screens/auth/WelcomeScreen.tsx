@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { MedicalHelpLink } from '@/components/medicalHelp/MedicalHelpLink';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { isValidAccessCodeFormat, normalizeAccessCode } from '@/domain/credentials';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useAppServices } from '@/hooks/useServices';
@@ -75,9 +75,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             label={t('auth.existingAccount')}
             onPress={() => navigation.navigate('SignIn')}
           />
-          <Text variant="bodySmall" color="textMuted" align="center">
-            {t('common.disclaimer')}
-          </Text>
+          <Caption align="center">{t('common.disclaimer')}</Caption>
           <MedicalHelpLink />
         </Column>
       </AuthLayout>

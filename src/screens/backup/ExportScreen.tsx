@@ -1,13 +1,12 @@
 import { mdiContentSaveOutline, mdiLockOpenVariantOutline, mdiShareVariantOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Row } from '@/components/ui/Stack';
 import { showToast } from '@/components/ui/Toast';
 import { listAllEntries } from '@/domain/diary';
 import { useSaveExportFile, useShareExportFile } from '@/hooks/useBackup';
@@ -53,7 +52,7 @@ export function ExportScreen() {
           {(saveMutation.isError || shareMutation.isError) && (
             <Banner tone="error" message={t('backup.export.failed')} />
           )}
-          <Row gap="sm" wrap>
+          <ButtonRow>
             <Button
               variant="tonal"
               icon={mdiShareVariantOutline}
@@ -61,7 +60,6 @@ export function ExportScreen() {
               isBusy={shareMutation.isPending}
               isDisabled={isEmpty || saveMutation.isPending}
               onPress={shareFile}
-              style={styles.action}
             />
             <Button
               icon={mdiContentSaveOutline}
@@ -69,9 +67,8 @@ export function ExportScreen() {
               isBusy={saveMutation.isPending}
               isDisabled={isEmpty || shareMutation.isPending}
               onPress={saveFile}
-              style={styles.action}
             />
-          </Row>
+          </ButtonRow>
         </>
       }
     >
@@ -106,7 +103,3 @@ export function ExportScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

@@ -91,7 +91,7 @@ test('the table has a forecast row for a future window', async () => {
   await openDiary(UNLOCKED, 'Table');
 
   expect(
-    screen.getByLabelText(/^Days 241–270: Forecast about 3 days, likely 0–8/),
+    screen.getByLabelText(/^Days 241–270: Prediction about 3 days, likely 0–8/),
   ).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { mdiVideoOffOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
@@ -19,7 +20,7 @@ export function VideoScreen({ navigation, route }: ScreenProps<'Video'>) {
       {video ? (
         <>
           <VideoPlayer video={video} />
-          <Text role="heading" variant="headlineSmall" maxFontSizeMultiplier={1.5}>
+          <Text role="heading" variant="headlineSmall">
             {video.title}
           </Text>
           <Card>
@@ -28,9 +29,7 @@ export function VideoScreen({ navigation, route }: ScreenProps<'Video'>) {
             </Text>
             <ArticleText text={video.transcript} />
           </Card>
-          <Text variant="bodySmall" color="textMuted" align="center">
-            {t('common.disclaimer')}
-          </Text>
+          <Caption align="center">{t('common.disclaimer')}</Caption>
         </>
       ) : (
         <MessageState

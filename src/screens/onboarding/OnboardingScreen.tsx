@@ -1,7 +1,7 @@
 import {
   mdiBackupRestore,
   mdiCalendarHeartOutline,
-  mdiCardTextOutline,
+  mdiCardAccountDetailsOutline,
   mdiHandWaveOutline,
 } from '@mdi/js';
 import { FormikProvider } from 'formik';
@@ -34,7 +34,7 @@ import { ONBOARDING_STEPS, type OnboardingStep, useOnboarding } from './useOnboa
 const STEP_ICONS: Record<OnboardingStep, string> = {
   nickname: mdiHandWaveOutline,
   placementDate: mdiCalendarHeartOutline,
-  deviceType: mdiCardTextOutline,
+  deviceType: mdiCardAccountDetailsOutline,
 };
 
 function StepQuestion({ step }: { step: OnboardingStep }) {

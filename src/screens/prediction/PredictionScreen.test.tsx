@@ -202,7 +202,7 @@ describe('a stored prediction', () => {
       data: { prediction: createPrediction() },
     });
 
-    expect(screen.getAllByText(/^the forecast was/)).toHaveLength(2);
+    expect(screen.getAllByText(/^the prediction was/)).toHaveLength(2);
   });
 
   test('opens with the advice to have rising bleeding checked', async () => {

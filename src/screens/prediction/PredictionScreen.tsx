@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { MedicalHelpRow } from '@/components/medicalHelp/MedicalHelpLink';
+import { Caption } from '@/components/ui/Caption';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { isPlaced, type PlacedProfile } from '@/domain/profile';
 import { usePredictionState } from '@/hooks/usePrediction';
 import { useProfile } from '@/hooks/useUserData';
@@ -47,9 +47,7 @@ export function PredictionScreen() {
       <RowGroup>
         <MedicalHelpRow />
       </RowGroup>
-      <Text variant="bodySmall" color="textMuted">
-        {t('prediction.disclaimer')}
-      </Text>
+      <Caption align="center">{t('prediction.disclaimer')}</Caption>
     </Screen>
   );
 }

@@ -88,7 +88,7 @@ test('asks for a connection if the account has never been fetched', async () => 
 
   await openScreen();
 
-  expect(screen.getByText('Connect to see what the server holds about you.')).toBeOnTheScreen();
+  expect(screen.getByText('Go online to see what the server holds about you.')).toBeOnTheScreen();
 });
 
 test('loads the account after a server error and a retry', async () => {

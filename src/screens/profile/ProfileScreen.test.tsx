@@ -106,6 +106,17 @@ describe('sign-out', () => {
     expect(screen.getByText('40 days logged')).toBeOnTheScreen();
   });
 
+  test('warns that an upload is still queued', async () => {
+    const phone = await createPhone({ data: { uploads: [QUEUED_FEEDBACK] } });
+    phone.apiTransport.mode = 'unreachable';
+    await launchApp(phone);
+    await openTab('Profile');
+
+    await pressButton(/^Sign out/);
+
+    expect(screen.getByText(/^1 item has not been sent yet/)).toBeOnTheScreen();
+  });
+
   test("does not send queued feedback with the next user's token", async () => {
     const phone = await createPhone({ data: { uploads: [QUEUED_FEEDBACK] } });
     phone.apiTransport.mode = 'unreachable';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { SignInRequiredBanner } from '@/components/ErrorBanner';
+import { Caption } from '@/components/ui/Caption';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TabScreen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useIsSignInRequired } from '@/hooks/useServices';
 import { DataSection } from '@/screens/backup/components/DataSection';
 import { DeleteDataRow } from '@/screens/privacy/components/DeleteDataRow';
@@ -34,9 +34,7 @@ export function ProfileScreen() {
         <SignOutRow />
         <DeleteDataRow />
       </RowGroup>
-      <Text variant="bodySmall" color="textMuted" align="center">
-        {`${t('common.appName')} ${version}`}
-      </Text>
+      <Caption align="center">{`${t('common.appName')} ${version}`}</Caption>
     </TabScreen>
   );
 }

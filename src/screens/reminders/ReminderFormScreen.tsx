@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/Field';
+import { DeleteButton } from '@/components/ui/DeleteButton';
+import { FormErrorSummary } from '@/components/ui/FormErrorSummary';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import { useDeleteReminder, useSaveReminder } from '@/hooks/useReminders';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { CalendarExportRow } from './components/CalendarExportRow';
-import { DeleteReminderButton } from './components/DeleteReminderButton';
 import { PreviousOccurrenceBanner, SuggestionAdvice } from './components/FormBanners';
 import { OccurrencePreview } from './components/OccurrencePreview';
 import { ReminderFields } from './components/ReminderFields';
@@ -43,10 +43,7 @@ export function ReminderFormScreen({ navigation, route }: ScreenProps<'ReminderF
       title={t(storedReminder ? 'reminders.form.editTitle' : 'reminders.form.newTitle')}
       footer={
         <>
-          {/* The invalid field can be scrolled out of view. */}
-          {form.submitCount > 0 && !form.isValid && (
-            <FieldError message={t('reminders.errors.summary')} />
-          )}
+          <FormErrorSummary form={form} />
           <ErrorBanner error={saveMutation.error ?? deleteMutation.error} />
           <Button
             label={t('common.actions.save')}
@@ -65,7 +62,12 @@ export function ReminderFormScreen({ navigation, route }: ScreenProps<'ReminderF
       {storedReminder && (
         <>
           <CalendarExportRow reminder={storedReminder} hasUnsavedChanges={form.dirty} />
-          <DeleteReminderButton title={storedReminder.title} onConfirm={deleteReminder} />
+          <DeleteButton
+            label={t('reminders.deletion.action')}
+            question={t('reminders.deletion.title')}
+            message={t('reminders.deletion.message', { title: storedReminder.title })}
+            onConfirm={deleteReminder}
+          />
         </>
       )}
       <DiscardGuard hasChanges={form.dirty && !isFinished} />

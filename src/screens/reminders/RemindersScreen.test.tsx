@@ -97,7 +97,7 @@ describe('suggestions', () => {
     await pressButton(/Replacement due/);
 
     expect(
-      screen.getByText(/by 5 February 2035\. Confirm the date with whoever fitted it/),
+      screen.getByText(/by 5 February 2035\. Confirm the date with whoever placed it/),
     ).toBeOnTheScreen();
   });
 
@@ -105,9 +105,9 @@ describe('suggestions', () => {
     await renderApp({ data: { profile: createProfile({ placementDate: null }) } });
     await openTab('Reminders');
 
-    await pressButton(/Fitting appointment/);
+    await pressButton(/Placement appointment/);
 
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Fitting appointment');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Placement appointment');
   });
 });
 

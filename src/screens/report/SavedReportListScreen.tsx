@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { Caption } from '@/components/ui/Caption';
 import { ListRow } from '@/components/ui/ListRow';
 import { MessageState } from '@/components/ui/MessageState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { toLocalDateTime } from '@/domain/timeZone';
 import { useDeviceState } from '@/hooks/useDeviceState';
 import { useSavedReports } from '@/hooks/useReports';
@@ -70,9 +70,7 @@ export function SavedReportListScreen() {
               <SavedReportRow key={item.id} {...item} />
             ))}
           </RowGroup>
-          <Text variant="bodySmall" color="textMuted">
-            {t('report.saved.listCaption')}
-          </Text>
+          <Caption>{t('report.saved.listCaption')}</Caption>
         </>
       )}
     </Screen>

@@ -1,11 +1,9 @@
-import { mdiAlertCircleOutline, mdiDeleteOutline } from '@mdi/js';
+import { mdiAlertCircleOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { Button } from '@/components/ui/Button';
-import { ConfirmationSheet } from '@/components/ui/Confirmation';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
@@ -38,12 +36,10 @@ function DeleteReportButton({ reportId }: { reportId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteMutation = useDeleteSavedReport();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteReport(): void {
     deleteMutation.mutate(reportId, {
       onSuccess: () => {
-        setIsConfirming(false);
         showToast(t('report.saved.deleteConfirmation'));
         navigation.goBack();
       },
@@ -52,26 +48,13 @@ function DeleteReportButton({ reportId }: { reportId: string }) {
 
   return (
     <>
-      <Button
-        variant="destructiveText"
-        icon={mdiDeleteOutline}
+      <ErrorBanner error={deleteMutation.error} />
+      <DeleteButton
         label={t('report.saved.delete')}
-        onPress={() => setIsConfirming(true)}
+        question={t('report.saved.deleteTitle')}
+        message={t('report.saved.deleteMessage')}
+        onConfirm={deleteReport}
       />
-      {isConfirming && (
-        <ConfirmationSheet
-          icon={mdiDeleteOutline}
-          title={t('report.saved.deleteTitle')}
-          message={t('report.saved.deleteMessage')}
-          confirmLabel={t('report.saved.confirmDelete')}
-          isDestructive
-          isBusy={deleteMutation.isPending}
-          onConfirm={deleteReport}
-          onCancel={() => setIsConfirming(false)}
-        >
-          <ErrorBanner error={deleteMutation.error} />
-        </ConfirmationSheet>
-      )}
     </>
   );
 }

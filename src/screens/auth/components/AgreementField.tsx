@@ -35,6 +35,7 @@ export function AgreementField({ name, label, documents }: AgreementFieldProps) 
           <Button
             key={document}
             variant="text"
+            align="left"
             label={t(`legal.${document}.title`)}
             onPress={() => {
               Keyboard.dismiss();

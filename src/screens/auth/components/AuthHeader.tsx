@@ -53,7 +53,7 @@ export function WelcomeHeader() {
         >
           {t('common.appName')}
         </Text>
-        <Text color="onSurfaceVariant" align={align}>
+        <Text color="onSurfaceVariant" align={align} maxFontSizeMultiplier={1.3}>
           {t('auth.welcome.tagline')}
         </Text>
       </Column>

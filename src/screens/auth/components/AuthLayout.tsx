@@ -51,7 +51,7 @@ export function AuthLayout({ header, isHeaderFlexible = false, children }: AuthL
 export function AuthTitle({ title, subtitle }: { title: string; subtitle: string }) {
   return (
     <Column gap="xs">
-      <Text role="heading" variant="headlineMedium" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" variant="headlineMedium">
         {title}
       </Text>
       <Text color="onSurfaceVariant">{subtitle}</Text>

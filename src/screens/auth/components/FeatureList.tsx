@@ -1,6 +1,7 @@
 import { mdiBookOpenPageVariantOutline, mdiCalendarCheckOutline, mdiChartBar } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
+import { Caption } from '@/components/ui/Caption';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -22,11 +23,7 @@ export function FeatureList() {
           <IconTile path={icon} size={isShort ? 32 : 40} isRound />
           <Column fill>
             <Text variant="titleSmall">{t(`auth.welcome.features.${name}.title`)}</Text>
-            {!isShort && (
-              <Text variant="bodySmall" color="textMuted">
-                {t(`auth.welcome.features.${name}.caption`)}
-              </Text>
-            )}
+            {!isShort && <Caption>{t(`auth.welcome.features.${name}.caption`)}</Caption>}
           </Column>
         </Row>
       ))}

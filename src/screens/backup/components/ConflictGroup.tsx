@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';
@@ -45,11 +46,7 @@ export function ConflictGroup<Value>({ title, conflicts, formatValue }: Conflict
           ))}
         </Column>
       ))}
-      {omittedCount > 0 && (
-        <Text variant="bodySmall" color="onSurfaceVariant">
-          {t('backup.conflicts.omitted', { omittedCount })}
-        </Text>
-      )}
+      {omittedCount > 0 && <Caption>{t('backup.conflicts.omitted', { omittedCount })}</Caption>}
     </Column>
   );
 }

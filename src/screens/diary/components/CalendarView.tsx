@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Legend } from '@/components/diary/Legend';
 import { Banner } from '@/components/ui/Banner';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { getEditableRange, getMonthLimits } from '@/domain/calendar';
 import { countDays, DAY_STATES, hasEntries } from '@/domain/diary';
 import {
@@ -54,9 +54,9 @@ export function CalendarView() {
           today={today}
           onOpenDate={setOpenDate}
         />
-        <Text variant="bodySmall" color="textMuted" align="center" style={styles.totals}>
+        <Caption align="center" style={styles.totals}>
           {t('diary.table.counts', counts)}
-        </Text>
+        </Caption>
       </Card>
       <Legend items={DAY_STATES} />
       {openDate !== null && <EntrySheet date={openDate} onClose={() => setOpenDate(null)} />}

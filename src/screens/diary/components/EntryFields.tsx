@@ -3,10 +3,10 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { LevelSelector } from '@/components/diary/LevelSelector';
+import { Caption } from '@/components/ui/Caption';
 import { FieldError } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { type Level, NOTE_MAX_LENGTH } from '@/domain/diary';
 import { countCodePoints, normalizeText } from '@/domain/text';
 
@@ -43,9 +43,7 @@ export function EntryFields() {
         {touched && error !== undefined ? (
           <FieldError message={error} />
         ) : (
-          <Text variant="bodySmall" color="textMuted">
-            {t('common.levelDefinitions')}
-          </Text>
+          <Caption>{t('common.levelDefinitions')}</Caption>
         )}
       </Column>
       <FormTextField

@@ -8,6 +8,8 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { MedicalHelpLink } from '@/components/medicalHelp/MedicalHelpLink';
 import { Button } from '@/components/ui/Button';
 import { Confirmation } from '@/components/ui/Confirmation';
+import { FormErrorSummary } from '@/components/ui/FormErrorSummary';
+import { PinnedFooter } from '@/components/ui/PinnedFooter';
 import { Sheet, SheetContent, SheetHeader } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { showToast } from '@/components/ui/Toast';
@@ -83,20 +85,7 @@ export function EntrySheet({ date, onClose }: EntrySheetProps) {
         </Confirmation>
       )}
       {step === 'edit' && (
-        <SheetContent
-          footer={
-            isEditable ? (
-              <>
-                <ErrorBanner error={error} />
-                <Button
-                  label={t('common.actions.save')}
-                  isBusy={form.isSubmitting}
-                  onPress={form.handleSubmit}
-                />
-              </>
-            ) : undefined
-          }
-        >
+        <SheetContent>
           <SheetHeader
             title={title}
             subtitle={
@@ -124,6 +113,17 @@ export function EntrySheet({ date, onClose }: EntrySheetProps) {
             )}
           </Column>
         </SheetContent>
+      )}
+      {step === 'edit' && isEditable && (
+        <PinnedFooter>
+          <FormErrorSummary form={form} />
+          <ErrorBanner error={error} />
+          <Button
+            label={t('common.actions.save')}
+            isBusy={form.isSubmitting}
+            onPress={form.handleSubmit}
+          />
+        </PinnedFooter>
       )}
     </Sheet>
   );

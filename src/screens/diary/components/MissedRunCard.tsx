@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { LevelSelector } from '@/components/diary/LevelSelector';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { CardTitle } from '@/components/ui/CardTitle';
 import { Column, Row } from '@/components/ui/Stack';
@@ -47,9 +48,7 @@ function MissedDayRow({ date, diary, placementDate, onUpdate }: DiaryProps & { d
     <Column gap="sm">
       <Row wrap style={styles.dayHeader}>
         <Text variant="titleSmall">{label}</Text>
-        <Text variant="bodySmall" color="textMuted">
-          {t('common.dayNumber', { dayNumber: getDayNumber(placementDate, date) })}
-        </Text>
+        <Caption>{t('common.dayNumber', { dayNumber: getDayNumber(placementDate, date) })}</Caption>
       </Row>
       <LevelSelector label={label} value={currentLevel} onSelect={toggleLevel} isCompact />
     </Column>

@@ -55,6 +55,7 @@ export function MonthGrid({ monthKey, diary, editableRange, today, onOpenDate }:
             variant="labelSmall"
             color="textMuted"
             align="center"
+            maxFontSizeMultiplier={1.2}
             style={styles.weekday}
           >
             {formatDate(date, 'weekdayInitial')}

@@ -29,7 +29,7 @@ export function PreparationGuide() {
       <Card>
         <Row gap="md">
           <Logo size={48} />
-          <Text role="heading" variant="titleLarge" maxFontSizeMultiplier={1.5}>
+          <Text role="heading" variant="titleLarge">
             {t('home.preparation.title')}
           </Text>
         </Row>

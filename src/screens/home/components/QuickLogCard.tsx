@@ -3,19 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { LevelSelector } from '@/components/diary/LevelSelector';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { CardTitle } from '@/components/ui/CardTitle';
-import { Text } from '@/components/ui/Text';
 import { findEntry, hasEntries, setLevels } from '@/domain/diary';
 import type { LocalDate } from '@/domain/localDate';
 import { useToday } from '@/hooks/useDeviceState';
 import { useDiaryMutation } from '@/hooks/useDiaryMutation';
+import { useLayout } from '@/hooks/useLayout';
 import { useDiary } from '@/hooks/useUserData';
 import { EntrySheet } from '@/screens/diary/components/EntrySheet';
 
 export function QuickLogCard() {
   const { t } = useTranslation();
   const { updateDiary, error } = useDiaryMutation();
+  const { hasLargeText } = useLayout();
   const diary = useDiary();
   const today = useToday();
   // The sheet keeps the date that it was opened for when midnight passes.
@@ -29,7 +32,7 @@ export function QuickLogCard() {
 
   return (
     <Card>
-      <CardTitle title={title} action={noteAction} />
+      <CardTitle title={title} action={hasLargeText ? null : noteAction} />
       <LevelSelector
         label={title}
         value={entry?.level ?? null}
@@ -37,11 +40,9 @@ export function QuickLogCard() {
           void updateDiary((current, updatedAt) => setLevels(current, [today], level, updatedAt))
         }
       />
-      {!hasEntries(diary) && (
-        <Text variant="bodySmall" color="textMuted">
-          {t('common.levelDefinitions')}
-        </Text>
-      )}
+      {/* In the title, a large action would wrap and move the tiles under the finger. */}
+      {hasLargeText && noteAction && <Button variant="text" {...noteAction} />}
+      {!hasEntries(diary) && <Caption>{t('common.levelDefinitions')}</Caption>}
       <ErrorBanner error={error} />
       {openDate !== null && <EntrySheet date={openDate} onClose={() => setOpenDate(null)} />}
     </Card>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { normalizeText } from '@/domain/text';
@@ -15,7 +16,11 @@ interface ArticleTextProps {
 
 function ArticleLine({ text, variant }: ArticleTextProps) {
   if (!text.startsWith(BULLET)) {
-    return <Text variant={variant}>{text}</Text>;
+    return (
+      <Text variant={variant} android_hyphenationFrequency="normal">
+        {text}
+      </Text>
+    );
   }
   return (
     <Row gap="sm" style={styles.listItem}>
@@ -23,7 +28,9 @@ function ArticleLine({ text, variant }: ArticleTextProps) {
         {BULLET}
       </Text>
       <Column fill>
-        <Text variant={variant}>{text.slice(BULLET.length).trim()}</Text>
+        <Text variant={variant} android_hyphenationFrequency="normal">
+          {text.slice(BULLET.length).trim()}
+        </Text>
       </Column>
     </Row>
   );
@@ -47,11 +54,7 @@ export function ArticleText({ text, variant = 'bodyLarge' }: ArticleTextProps) {
 
 export function SourceNote({ source }: { source: string }) {
   const { t } = useTranslation();
-  return (
-    <Text variant="bodySmall" color="textMuted">
-      {t('learn.source', { source })}
-    </Text>
-  );
+  return <Caption>{t('learn.source', { source })}</Caption>;
 }
 
 const styles = StyleSheet.create({

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: 56,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -2,9 +2,9 @@ import { type ReactElement, type Ref, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItem, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { SectionLabel } from '@/components/ui/RowGroup';
 import { pageStyles } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { spacing } from '@/theme/metrics';
 
@@ -79,9 +79,9 @@ export function LearnList({ rows, header, emptyState, ref }: LearnListProps) {
       ListEmptyComponent={emptyState}
       ListFooterComponent={
         rows.length === 0 ? null : (
-          <Text variant="bodySmall" color="textMuted" align="center" style={styles.disclaimer}>
+          <Caption align="center" style={styles.disclaimer}>
             {t('common.disclaimer')}
-          </Text>
+          </Caption>
         )
       }
     />

@@ -10,7 +10,7 @@ export function BaselineRing({ dayNumber }: { dayNumber: number }) {
   return (
     <ProgressRing
       dayNumber={dayNumber}
-      size={isShort ? 'compact' : 'large'}
+      size={isShort ? 'medium' : 'large'}
       label={t('prediction.locked.progress', {
         dayNumber: Math.min(dayNumber, BASELINE_DAY_COUNT),
       })}

@@ -27,10 +27,18 @@ export function ConsentSheet({ profile, eligibility, onClose }: ConsentSheetProp
   const isOnline = useIsOnline();
   const unlock = useUnlockMutation();
   const [hasAgreed, setHasAgreed] = useState(false);
+
+  // A request in flight cannot be cancelled, and only this sheet shows its failure.
+  function requestClose(): void {
+    if (!unlock.isPending) {
+      onClose();
+    }
+  }
+
   return (
     <TitledSheet
       title={t('prediction.consent.title')}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <>
           {isOnline ? (

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { HatchedBar } from '@/components/diary/HatchedBar';
+import { Caption } from '@/components/ui/Caption';
 import { formatEstimate } from '@/i18n/windowText';
 import { Badge } from '@/components/ui/Badge';
 import { Card, useCardContentWidth } from '@/components/ui/Card';
@@ -50,9 +51,7 @@ export function ForecastCard({ prediction }: { prediction: Prediction }) {
   return (
     <Card>
       <CardTitle title={t('prediction.unlocked.forecastTitle')} />
-      <Text variant="bodySmall" color="textMuted">
-        {t('prediction.unlocked.forecastCaption')}
-      </Text>
+      <Caption>{t('prediction.unlocked.forecastCaption')}</Caption>
       <Column role="list" gap="lg">
         {listForecastWindows(prediction).map((window) => (
           <Column key={window.windowNumber} accessible role="listitem" gap="xs">

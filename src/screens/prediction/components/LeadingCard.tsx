@@ -18,7 +18,7 @@ export function LeadingCard({ illustration, title, message, children }: LeadingC
     <Card style={styles.card}>
       <Column gap="md" style={styles.summary}>
         {illustration}
-        <Text role="heading" variant="titleLarge" align="center" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="titleLarge" align="center">
           {title}
         </Text>
         <Text color="onSurfaceVariant" align="center">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { CardTitle } from '@/components/ui/CardTitle';
 import { Column } from '@/components/ui/Stack';
@@ -49,9 +50,9 @@ export function UnlockedView({ prediction }: { prediction: Prediction }) {
       <Card>
         <CardTitle title={t('prediction.unlocked.methodTitle')} />
         <Text color="onSurfaceVariant">{t('prediction.unlocked.method')}</Text>
-        <Text variant="bodySmall" color="textMuted">
+        <Caption>
           {t('prediction.unlocked.unlockDate', { date: formatTimestamp(prediction.requestedAt) })}
-        </Text>
+        </Caption>
       </Card>
       <Button
         label={t('prediction.unlocked.createReport')}

@@ -37,6 +37,7 @@ export function ConsentList({ account }: { account: Account }) {
                 <RowDetails text={t(`privacy.consents.coverage.${consentKind}`)}>
                   <Button
                     variant="text"
+                    align="left"
                     label={t(`privacy.withdrawal.${consentKind}.action`)}
                     onPress={() =>
                       setSelectedConsent({ consentKind, textVersion: status.textVersion })

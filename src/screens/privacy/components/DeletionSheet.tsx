@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { CheckboxRow } from '@/components/ui/ChoiceRows';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { TitledSheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { useDataDeletion } from '@/hooks/useDeletion';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useIsSignInRequired } from '@/hooks/useServices';
@@ -78,9 +78,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }) {
       {!isOnline && !isSignInRequired && (
         <Banner tone="neutral" icon={mdiCloudOffOutline} message={t('privacy.deletion.offline')} />
       )}
-      <Text variant="bodySmall" color="textMuted">
-        {t('privacy.deletion.keptFiles')}
-      </Text>
+      <Caption>{t('privacy.deletion.keptFiles')}</Caption>
     </TitledSheet>
   );
 }

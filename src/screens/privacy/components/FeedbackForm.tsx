@@ -6,11 +6,11 @@ import { Keyboard } from 'react-native';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { CheckboxRow } from '@/components/ui/ChoiceRows';
-import { FieldError } from '@/components/ui/Field';
+import { FormErrorSummary } from '@/components/ui/FormErrorSummary';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { type Feedback, FEEDBACK_MAX_LENGTH, type Rating } from '@/domain/feedback';
 import { countCodePoints, normalizeText } from '@/domain/text';
 
@@ -70,9 +70,7 @@ export function FeedbackForm({ isBusy, error, onSubmit }: FeedbackFormProps) {
         footer={
           <>
             <ErrorBanner error={error} />
-            {Object.keys(errors).length > 0 && (
-              <FieldError message={t('privacy.feedback.incomplete')} />
-            )}
+            <FormErrorSummary form={form} />
             <Button label={t('privacy.feedback.send')} isBusy={isBusy} onPress={submitForm} />
           </>
         }
@@ -94,9 +92,7 @@ export function FeedbackForm({ isBusy, error, onSubmit }: FeedbackFormProps) {
           error={errors.hasAgreed}
           onChange={(hasAgreed) => void form.setFieldValue('hasAgreed', hasAgreed)}
         />
-        <Text variant="bodySmall" color="textMuted">
-          {t('privacy.feedback.notMedical')}
-        </Text>
+        <Caption>{t('privacy.feedback.notMedical')}</Caption>
       </Screen>
       <DiscardGuard hasChanges={normalizeText(form.values.text) !== ''} />
     </FormikProvider>

@@ -10,9 +10,9 @@ import { useTranslation } from 'react-i18next';
 import type { Account } from '@/api/account';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useRecordsDownload } from '@/hooks/useAccount';
 import { useFormatTimestamp } from '@/hooks/useDeviceState';
@@ -44,9 +44,7 @@ function RecordsDownload() {
         isBusy={download.isPending}
         onPress={downloadRecords}
       />
-      <Text variant="bodySmall" color="textMuted" align="center">
-        {t('privacy.shared.downloadHint')}
-      </Text>
+      <Caption align="center">{t('privacy.shared.downloadHint')}</Caption>
     </>
   );
 }

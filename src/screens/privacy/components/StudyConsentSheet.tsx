@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { SharedItemList } from '@/components/SharedItemList';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { CheckboxRow } from '@/components/ui/ChoiceRows';
 import { TitledSheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { getStudyRange, type Placement } from '@/domain/study';
-import { useLayout } from '@/hooks/useLayout';
 import { useDateFormatter } from '@/hooks/useServices';
 import { useStudyJoin } from '@/hooks/useStudy';
 
@@ -24,12 +22,10 @@ interface StudyConsentSheetProps {
 export function StudyConsentSheet({ placement, onClose }: StudyConsentSheetProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
-  const { hasLargeText } = useLayout();
   const studyJoin = useStudyJoin();
   const [hasAgreed, setHasAgreed] = useState(false);
   const [hasPressedJoin, setHasPressedJoin] = useState(false);
   const endDate = formatDate(getStudyRange(placement.placementDate).endDate, 'long');
-  const buttonStyle = !hasLargeText && styles.equalWidth;
 
   function joinStudy(): void {
     setHasPressedJoin(true);
@@ -56,21 +52,15 @@ export function StudyConsentSheet({ placement, onClose }: StudyConsentSheetProps
             error={hasPressedJoin && !hasAgreed ? t('study.consent.agreementRequired') : undefined}
             onChange={setHasAgreed}
           />
-          <Column gap="sm" style={!hasLargeText && styles.sideBySide}>
-            <Button
-              variant="tonal"
-              label={t('study.consent.decline')}
-              onPress={onClose}
-              style={buttonStyle}
-            />
+          <ButtonRow>
+            <Button variant="tonal" label={t('study.consent.decline')} onPress={onClose} />
             <Button
               variant="tonal"
               label={t('study.consent.join')}
               isBusy={studyJoin.isPending}
               onPress={joinStudy}
-              style={buttonStyle}
             />
-          </Column>
+          </ButtonRow>
         </>
       }
     >
@@ -87,8 +77,3 @@ export function StudyConsentSheet({ placement, onClose }: StudyConsentSheetProps
     </TitledSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row' },
-  equalWidth: { flex: 1 },
-});

@@ -9,7 +9,7 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/Confirmation';
-import { FieldError } from '@/components/ui/Field';
+import { FormErrorSummary } from '@/components/ui/FormErrorSummary';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { showToast } from '@/components/ui/Toast';
@@ -77,9 +77,7 @@ export function ProfileEditor({
       footer={
         <>
           <ErrorBanner error={error} />
-          {form.submitCount > 0 && !form.isValid && (
-            <FieldError message={t('profile.edit.invalidFields')} />
-          )}
+          <FormErrorSummary form={form} />
           <Button label={t('common.actions.save')} isBusy={isPending} onPress={form.handleSubmit} />
         </>
       }

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
-
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { type Action, Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
@@ -35,14 +34,10 @@ export function PromptCard({
       </Row>
       <Text color="onSurfaceVariant">{message}</Text>
       <ErrorBanner error={error} />
-      <Row wrap gap="sm">
-        <Button variant="tonal" style={styles.button} {...acceptAction} />
-        <Button variant="text" style={styles.button} {...dismissAction} />
-      </Row>
+      <ButtonRow>
+        <Button variant="text" {...dismissAction} />
+        <Button variant="tonal" {...acceptAction} />
+      </ButtonRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

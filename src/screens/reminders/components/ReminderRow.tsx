@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Caption } from '@/components/ui/Caption';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -41,16 +42,14 @@ export function ReminderRow({ reminder, date }: ReminderRowProps) {
       {!hasLargeText && <DateTile date={date} tone={tone} />}
       <Column fill>
         <Text variant="titleSmall">{reminder.title}</Text>
-        <Text variant="bodySmall" color="onSurfaceVariant">
+        <Caption>
           {t('reminders.form.dateTime', {
             date: formatDate(date, 'long'),
             time: formatTime(reminder.time),
           })}
-        </Text>
+        </Caption>
         {isRepeating && previousDate !== null && (
-          <Text variant="bodySmall" color="textMuted">
-            {t('reminders.lastDue', { date: formatDate(previousDate, 'medium') })}
-          </Text>
+          <Caption>{t('reminders.lastDue', { date: formatDate(previousDate, 'medium') })}</Caption>
         )}
         <Row wrap gap="xs" style={styles.badges}>
           <Badge tone={tone} label={formatDistance(today, date, t)} />

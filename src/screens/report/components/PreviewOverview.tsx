@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { DayStateMark } from '@/components/diary/Legend';
 import { Logo } from '@/components/Logo';
+import { Caption } from '@/components/ui/Caption';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { DAY_STATES, type DayCounts } from '@/domain/diary';
@@ -12,8 +13,6 @@ import { useAppServices } from '@/hooks/useServices';
 import { listReportFacts } from '@/services/report/wording';
 import { radii, spacing } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
-
-import { Caption } from './PreviewSections';
 
 function useCellStyle() {
   return useLayout().hasLargeText ? styles.fullCell : styles.halfCell;

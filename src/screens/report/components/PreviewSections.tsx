@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { DiaryEntry } from '@/domain/diary';
@@ -15,14 +16,6 @@ import { describePattern, formatBounds, formatDayCountBounds } from '@/services/
 
 const INITIAL_ITEM_COUNT = 4;
 const ITEM_COUNT_INCREMENT = 50;
-
-export function Caption({ children }: { children: ReactNode }) {
-  return (
-    <Text variant="bodySmall" color="onSurfaceVariant">
-      {children}
-    </Text>
-  );
-}
 
 export function PreviewSection({ title, children }: { title: string; children: ReactNode }) {
   return (

@@ -1,11 +1,10 @@
 import { mdiShareVariantOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { type Action, Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Caption } from '@/components/ui/Caption';
 import type { Report } from '@/domain/report';
 import { usePdfExport } from '@/hooks/useReports';
 import { useDateFormatter, useDependencies } from '@/hooks/useServices';
@@ -28,12 +27,8 @@ export function ReportFooter({ report, saveAction, saveMutation }: ReportFooterP
   return (
     <>
       <ErrorBanner error={shareMutation.error ?? saveMutation.error} />
-      {shareMutation.isRendering && (
-        <Text variant="bodySmall" color="textMuted" align="center">
-          {t('report.creatingPdf')}
-        </Text>
-      )}
-      <Row gap="sm" wrap>
+      {shareMutation.isRendering && <Caption align="center">{t('report.creatingPdf')}</Caption>}
+      <ButtonRow>
         <Button
           variant="tonal"
           label={saveAction.label}
@@ -43,7 +38,6 @@ export function ReportFooter({ report, saveAction, saveMutation }: ReportFooterP
             shareMutation.reset();
             saveAction.onPress();
           }}
-          style={styles.button}
         />
         <Button
           icon={mdiShareVariantOutline}
@@ -56,13 +50,8 @@ export function ReportFooter({ report, saveAction, saveMutation }: ReportFooterP
             }
             shareMutation.exportPdf();
           }}
-          style={styles.button}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '40%' },
-});

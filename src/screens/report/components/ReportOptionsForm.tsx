@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DateField } from '@/components/DateTimeField';
+import { Caption } from '@/components/ui/Caption';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { findRangeProblem, RANGE_PRESETS } from '@/domain/reportRange';
 
 import type { ReportDraft } from '../useReportDraft';
@@ -80,9 +80,7 @@ export function ReportOptionsForm({ draft }: { draft: ReportDraft }) {
       </RowGroup>
       <Row gap="sm">
         <Icon path={mdiLockOutline} size={16} color="textMuted" />
-        <Text variant="bodySmall" color="textMuted">
-          {t('report.options.privacy')}
-        </Text>
+        <Caption>{t('report.options.privacy')}</Caption>
       </Row>
     </>
   );

@@ -6,6 +6,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { Legend } from '@/components/diary/Legend';
 import { WindowGraph } from '@/components/diary/WindowGraph';
 import { WindowTable } from '@/components/diary/WindowTable';
+import { Caption } from '@/components/ui/Caption';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { type Report, summarizeReport } from '@/domain/report';
@@ -15,13 +16,7 @@ import { radii, shadows, spacing } from '@/theme/metrics';
 import { createAppTheme, useAppTheme } from '@/theme/theme';
 
 import { PreviewHeader, PreviewTotals } from './PreviewOverview';
-import {
-  Caption,
-  NotesSection,
-  PeriodsSection,
-  PredictionSection,
-  PreviewSection,
-} from './PreviewSections';
+import { NotesSection, PeriodsSection, PredictionSection, PreviewSection } from './PreviewSections';
 
 /** The page has the colours of the PDF in either colour scheme. */
 const PAGE_THEME = createAppTheme(false);

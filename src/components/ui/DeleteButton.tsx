@@ -2,30 +2,34 @@ import { mdiTrashCanOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ConfirmationSheet } from '@/components/ui/Confirmation';
+import { Button } from './Button';
+import { ConfirmationSheet } from './Confirmation';
 
-interface DeleteReminderButtonProps {
-  title: string;
+interface DeleteButtonProps {
+  label: string;
+  question: string;
+  message: string;
+  /** Called as the sheet closes, so the screen shows the error of a failed deletion. */
   onConfirm: () => void;
 }
 
-export function DeleteReminderButton({ title, onConfirm }: DeleteReminderButtonProps) {
+export function DeleteButton({ label, question, message, onConfirm }: DeleteButtonProps) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Button
         variant="destructiveText"
-        label={t('reminders.deletion.action')}
+        icon={mdiTrashCanOutline}
+        label={label}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmationSheet
           icon={mdiTrashCanOutline}
-          title={t('reminders.deletion.title')}
-          message={t('reminders.deletion.message', { title })}
-          confirmLabel={t('reminders.deletion.confirm')}
+          title={question}
+          message={message}
+          confirmLabel={t('common.actions.delete')}
           isDestructive
           onCancel={() => setIsConfirming(false)}
           onConfirm={() => {
