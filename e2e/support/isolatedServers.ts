@@ -58,7 +58,6 @@ async function forwardApiRequest(route: Route) {
  */
 export const test = appTest.extend<{ servers: Servers }, { serverPool: Servers }>({
   serverPool: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const servers = createServers();
       await provide(servers);
