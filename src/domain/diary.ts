@@ -112,9 +112,11 @@ export function countEntries(diary: Diary, range: DateRange): number {
 /** Counts the days of `range` by state. The four counts add up to the length of the range. */
 export function countDays(diary: Diary, range: DateRange): DayCounts {
   const counts = { bleeding: 0, spotting: 0, none: 0, notRecorded: getRangeLength(range) };
-  for (const { level } of listEntries(diary, range)) {
-    counts[level] += 1;
-    counts.notRecorded -= 1;
+  for (const monthEntries of listEntriesByMonth(diary, range)) {
+    counts.notRecorded -= monthEntries.length;
+    for (const { level } of monthEntries) {
+      counts[level] += 1;
+    }
   }
   return counts;
 }

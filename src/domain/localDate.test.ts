@@ -1,5 +1,6 @@
 import { dateArbitrary } from '@test/arbitraries';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isValid } from 'date-fns/isValid';
 import fc from 'fast-check';
 
 import {
@@ -20,6 +21,18 @@ test.each(['2027-02-30', '2027-02-29', '2027-13-01', '2027-1-1', '', '2027-01-01
 
 test('accepts a leap day', () => {
   expect(isLocalDate('2028-02-29')).toBe(true);
+});
+
+test('accepts exactly the dates that date-fns parses', () => {
+  const createField = (max) => fc.nat(max).map((value) => String(value).padStart(2, '0'));
+  const fields = fc.tuple(fc.integer({ min: 1900, max: 2400 }), createField(13), createField(32));
+  fc.assert(
+    fc.property(fields, (values) => {
+      const text = values.join('-');
+      expect(isLocalDate(text)).toBe(isValid(toSystemDate(text)));
+    }),
+    { numRuns: 2000 },
+  );
 });
 
 test('clamps to the end of a shorter month', () => {

@@ -16,6 +16,8 @@ export interface DateRange {
 
 export const DAY_MS = 86_400_000;
 
+const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-\d{2}$/;
+
 // Day arithmetic runs once per diary entry, where integers are many times faster than date-fns.
 function toEpochDay(date: LocalDate): number {
   return Date.parse(`${date}T00:00:00Z`) / DAY_MS;
@@ -26,11 +28,10 @@ function fromEpochDay(epochDay: number): LocalDate {
 }
 
 export function isLocalDate(text: string): boolean {
-  if (!/^\d{4}-\d{2}-\d{2}$/.test(text)) {
-    return false;
-  }
-  const epochDay = toEpochDay(text);
-  return !Number.isNaN(epochDay) && fromEpochDay(epochDay) === text;
+  // A day that its month lacks either fails to parse or overflows into the next month.
+  return (
+    DATE_PATTERN.test(text) && new Date(`${text}T00:00:00Z`).getUTCDate() === Number(text.slice(8))
+  );
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
