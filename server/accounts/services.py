@@ -10,38 +10,43 @@ from accounts.sessions import SessionTokens, revoke_all_sessions, start_session
 from core.errors import CodeNotRecognisedError, EmailTakenError, InvalidCredentialsError
 
 
-@transaction.atomic
 def sign_up(
     *, email: str, password: str, country: str, code: str, reservation_id: UUID, terms_version: str
 ) -> SessionTokens:
     """Create an account and consume one use of `code`. Repeating the call only adds a session."""
-    # Hashing is slow, so it precedes the lock.
+    # Hashing is slow, so it precedes the transaction, which holds a pooled connection.
     password_hash = make_password(password)
-    access_code = lock_access_code(code=code, country=country)
+    with transaction.atomic():
+        access_code = lock_access_code(code=code, country=country)
 
-    existing_user = User.objects.filter(email=email, profile__reservation_id=reservation_id).first()
-    if existing_user is not None:
-        if not existing_user.check_password(password):
-            raise EmailTakenError("An account with this email and another password exists.")
-        return start_session(user=existing_user)
+        existing_user = User.objects.filter(
+            email=email, profile__reservation_id=reservation_id
+        ).first()
+        if existing_user is not None:
+            if not existing_user.check_password(password):
+                raise EmailTakenError("An account with this email and another password exists.")
+            return start_session(user=existing_user)
 
-    if access_code is None or (
-        get_code_status(access_code=access_code, reservation_id=reservation_id) != CodeStatus.VALID
-    ):
-        raise CodeNotRecognisedError(f"The code has no free use in country {country}.")
+        if access_code is None or (
+            get_code_status(access_code=access_code, reservation_id=reservation_id)
+            != CodeStatus.VALID
+        ):
+            raise CodeNotRecognisedError(f"The code has no free use in country {country}.")
 
-    user, is_created = User.objects.get_or_create(email=email, defaults={"password": password_hash})
-    if not is_created:
-        raise EmailTakenError("An account with this email exists.")
-    UserProfile.objects.create(
-        user=user,
-        country=country,
-        access_code=access_code,
-        reservation_id=reservation_id,
-        terms_version=terms_version,
-    )
-    consume_use(access_code=access_code, reservation_id=reservation_id)
-    return start_session(user=user)
+        user, is_created = User.objects.get_or_create(
+            email=email, defaults={"password": password_hash}
+        )
+        if not is_created:
+            raise EmailTakenError("An account with this email exists.")
+        UserProfile.objects.create(
+            user=user,
+            country=country,
+            access_code=access_code,
+            reservation_id=reservation_id,
+            terms_version=terms_version,
+        )
+        consume_use(access_code=access_code, reservation_id=reservation_id)
+        return start_session(user=user)
 
 
 def sign_in(*, email: str, password: str) -> SessionTokens:

@@ -3,6 +3,7 @@ from datetime import timedelta
 from functools import partial
 
 import pytest
+from django.db import connection
 from django.utils import timezone
 
 from accounts.models import User
@@ -122,3 +123,18 @@ def test_concurrent_repeats_create_one_account():
 
     assert [response.status_code for response in responses] == [201] * 4
     assert User.objects.count() == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_hashes_the_password_outside_a_transaction(monkeypatch):
+    transaction_states = []
+
+    def record_transaction_state(password):
+        transaction_states.append(connection.in_atomic_block)
+        return "hash"
+
+    monkeypatch.setattr("accounts.services.make_password", record_transaction_state)
+
+    sign_up(AccessCodeFactory())
+
+    assert transaction_states == [False]
