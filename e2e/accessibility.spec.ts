@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { listLayoutProblems } from './support/layoutProblems';
 import { expect, test } from './support/test';
 import { visitBackup, visitFirstRun, visitProfile } from './support/tour/accountTours';
+import { visitFailureStates } from './support/tour/failureTour';
 import {
   visitDiary,
   visitLearn,
@@ -23,6 +24,7 @@ const TOURS = {
   Reminders: visitReminders,
   Profile: visitProfile,
   'export and restore': visitBackup,
+  'the failure states': visitFailureStates,
 };
 
 const CONFIGURATIONS = {
@@ -51,6 +53,7 @@ for (const [configurationName, options] of Object.entries(CONFIGURATIONS)) {
           // A phone has no hover state.
           await page.mouse.move(0, 0);
           expect.soft(await listLayoutProblems(page), screenName).toEqual([]);
+          // The font scale changes nothing that axe examines.
           if (fontScale === '1.0') {
             expect.soft(await listSeriousViolations(page), screenName).toEqual([]);
           }

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, userEvent } from '@testing-library/reac
 import { AppState, Dimensions } from 'react-native';
 
 import { App } from '@/App';
+import { TAB_ROLE } from '@/components/ui/tabRole';
 
 import { createPhone, parseWallClock, type Phone, type PhoneOptions } from './phone';
 
@@ -77,7 +78,7 @@ export function pressButton(name: string | RegExp) {
 }
 
 export function openTab(name: string) {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function enterText(label: string, text: string) {

@@ -8,12 +8,14 @@ const VISIBLE = ':visible:not([aria-hidden=true]:has([role=heading]) *)';
 const ROLES = ['button', 'checkbox', 'radio', 'tab'];
 const CONTROLS = `:is(input, textarea, ${ROLES.map((role) => `[role=${role}]`).join()})${VISIBLE}`;
 const TEXTS = `[dir=auto]:not(input, textarea)${VISIBLE}`;
-/** Running text and FAQ questions are exempt: a German compound can be wider than the screen. */
+/** Running text and FAQ questions are exempt: a German compound can exceed the line width. */
 const LABELS = `${CONTROLS}:not([aria-expanded]) ${TEXTS}, [role=heading]${VISIBLE}`;
 
 function findSmallTargets(controls: HTMLElement[]) {
   const minSize = 44;
-  return controls.flatMap((control) => {
+  // A virtualised list can unmount a row after the locator has found it.
+  const mountedControls = controls.filter((control) => control.isConnected);
+  return mountedControls.flatMap((control) => {
     // The target of a switch is its row.
     const target = control.role === 'switch' ? control.parentElement.parentElement : control;
     const { offsetWidth: width, offsetHeight: height } = target;

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import { BASELINE_DAY_COUNT } from '@/domain/dayNumber';
+import { BASELINE_DAY_COUNT, getDayNumber } from '@/domain/dayNumber';
 import { type Eligibility, getEligibility, REQUIRED_ENTRY_COUNT } from '@/domain/eligibility';
-import type { Prediction } from '@/domain/prediction';
+import { LAST_FORECAST_DAY, type Prediction } from '@/domain/prediction';
 import type { PlacedProfile } from '@/domain/profile';
 import { retryPrediction, unlockPrediction } from '@/services/prediction';
 
@@ -32,6 +32,10 @@ export function usePredictionState(profile: PlacedProfile): PredictionState {
 export function usePredictionSummary(profile: PlacedProfile): string {
   const { t } = useTranslation();
   const state = usePredictionState(profile);
+  const isForecastPast = getDayNumber(profile.placementDate, useToday()) > LAST_FORECAST_DAY;
+  if (state.status === 'unlocked' && isForecastPast) {
+    return t('prediction.status.past');
+  }
   if (state.status !== 'locked') {
     return t(`prediction.status.${state.status}`);
   }

@@ -4,6 +4,8 @@ import { enterText, flushUpdates, launchApp, openTab, pressButton, renderApp } f
 import { createPhone } from '@test/phone';
 import { createReminder } from '@test/reminders';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
+
 const reminder = createReminder({ firstDueDate: '2027-03-10', repeat: 'm6' });
 const phoneOptions = { now: '2027-03-10 09:01', data: { reminders: [reminder] } };
 const reminderTarget = { kind: 'reminder', reminderId: reminder.id };
@@ -53,7 +55,7 @@ test.each([
 
   await pressNotification(phone, target, 'second');
 
-  expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: tabName })).toBeSelected();
 });
 
 test('a second notification of the same kind opens its tab again', async () => {
@@ -63,5 +65,5 @@ test('a second notification of the same kind opens its tab again', async () => {
 
   await pressNotification(phone, { kind: 'diary' }, 'second');
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
 });

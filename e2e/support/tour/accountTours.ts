@@ -64,8 +64,6 @@ export async function visitProfile(tour: TourDriver) {
   await tour.openTab('common.tabs.Profile');
   await tour.waitForText('study.states.available');
   await tour.checkScreen('Profile');
-  await tour.visitScreen('profile.edit.title', 'Edit profile');
-  await tour.visitScreen('profile.about.feedbackCaption', 'Feedback');
   await tour.visitSheet('legal.privacyNotice.title', 'Privacy notice');
   await tour.visitSheet('legal.medicalNotice.title', 'Medical notice');
   await tour.visitSheet('profile.signOut.action', 'Sign-out');
@@ -79,6 +77,11 @@ export async function visitProfile(tour: TourDriver) {
   await tour.waitForText('privacy.withdrawal.study.action');
   await tour.checkScreen('Shared data');
   await tour.visitSheet('privacy.withdrawal.study.action', 'Withdrawal');
+  await tour.goBack();
+  await tour.pressButton('profile.edit.title');
+  await tour.selectOption('common.deviceTypes.other');
+  await tour.checkScreen('Edit profile');
+  await tour.visitSheet('common.actions.save', 'Change coil details');
 }
 
 export async function visitBackup(tour: TourDriver) {

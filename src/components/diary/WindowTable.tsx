@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
   header: { alignItems: 'flex-end', justifyContent: 'flex-end' },
   row: { paddingVertical: spacing.md },
   title: { flex: 1 },
-  cell: { flexShrink: 0, width: 56 },
+  cell: { flexShrink: 0, width: '20%', minWidth: 56 },
 });

@@ -29,7 +29,7 @@ export function MessageState({ icon, tone, title, message, action }: MessageStat
           {message}
         </Text>
       )}
-      {action && <Button style={styles.spaced} {...action} />}
+      {action && <Button style={[styles.spaced, styles.action]} {...action} />}
     </Column>
   );
 }
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     maxWidth: 280,
     paddingVertical: spacing.xl,
   },
+  action: { minWidth: 160 },
   spaced: { marginTop: spacing.sm },
 });

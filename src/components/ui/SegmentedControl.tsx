@@ -4,6 +4,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { radii, spacing } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
 
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -33,7 +34,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={segment.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
             style={[

@@ -6,6 +6,7 @@ import { useAppTheme } from '@/theme/theme';
 
 import { Icon } from './Icon';
 import type { IconAction } from './IconButton';
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,7 +37,7 @@ export function TabBar({ tabs, selectedIndex }: TabBarProps) {
         return (
           <Touchable
             key={label}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={onPress}
             style={styles.tab}

@@ -110,7 +110,7 @@ export const reminders = {
   dailyOffer: {
     title: 'Would a daily reminder help?',
     predictionMessage:
-      'Your prediction needs 80 of the first 90 days, so 11 missed days are too many. Ebba can remind you at {{time}} if you have not logged yet.',
+      'Your prediction needs 80 of the first 90 days, so 11 missed days would be too many. Ebba can remind you at {{time}} if you have not logged yet.',
     message: 'Ebba can remind you at {{time}} on days you have not logged yet.',
     accept: 'Remind me',
     decline: 'No need',

@@ -94,7 +94,7 @@ test('a share does not count as a saved backup', async () => {
 test('a saved spreadsheet does not count as a saved backup', async () => {
   const phone = await renderExport();
 
-  await pressControl('tab', 'Spreadsheet');
+  await openTab('Spreadsheet');
   await pressButton('Save');
 
   expect(screen.getByText('Spreadsheet saved')).toBeOnTheScreen();
@@ -104,7 +104,7 @@ test('a saved spreadsheet does not count as a saved backup', async () => {
 test('an empty diary cannot be exported as a spreadsheet', async () => {
   await renderExport({ entryCount: 0 });
 
-  await pressControl('tab', 'Spreadsheet');
+  await openTab('Spreadsheet');
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
@@ -117,7 +117,7 @@ test.each([
   await pressControl('radio', 'Spotting');
 
   await openExport();
-  await pressControl('tab', 'Spreadsheet');
+  await openTab('Spreadsheet');
   await pressButton('Save');
 
   expect(readSavedText(phone).split('\r\n').slice(1)).toEqual(['2027-02-10,10,Spotting,']);

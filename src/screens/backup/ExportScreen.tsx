@@ -1,4 +1,4 @@
-import { mdiContentSaveOutline, mdiLockOpenVariantOutline, mdiShareVariantOutline } from '@mdi/js';
+import { mdiLockOpenVariantOutline, mdiShareVariantOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -62,7 +62,6 @@ export function ExportScreen() {
               onPress={shareFile}
             />
             <Button
-              icon={mdiContentSaveOutline}
               label={t('common.actions.save')}
               isBusy={saveMutation.isPending}
               isDisabled={isEmpty || shareMutation.isPending}

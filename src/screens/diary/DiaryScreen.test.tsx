@@ -1,4 +1,4 @@
-import { openTab, pressButton, pressControl, renderApp } from '@test/app';
+import { openTab, pressButton, pressControl, renderApp, setWindowSize } from '@test/app';
 import { createDiary, createPrediction, createProfile } from '@test/factories';
 import { screen, within } from '@testing-library/react-native';
 
@@ -99,6 +99,23 @@ test('the graph has six hatched windows after the unlock', async () => {
   await openDiary(UNLOCKED, 'Graph');
 
   expect(within(screen.getByRole('figure')).getAllByTestId('hatched-bar')).toHaveLength(6);
+});
+
+test('a narrow table shows each range without "Days"', async () => {
+  setWindowSize({ width: 320 });
+
+  await openDiary({ dayNumber: 130, entryCount: 130 }, 'Table');
+
+  expect(screen.getByText('121–150')).toBeOnTheScreen();
+});
+
+test.each([
+  [270, '2027-09-27 12:00', /^Your prediction is ready/],
+  [271, '2027-09-28 12:00', /^Your earlier prediction/],
+])('on day %i the prediction row has the right tense', async (dayNumber, now, name) => {
+  await openDiary({ ...UNLOCKED, dayNumber, now });
+
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
 test('the graph has a text alternative', async () => {

@@ -4,6 +4,8 @@ import { createProfile } from '@test/factories';
 import { createPhone } from '@test/phone';
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
+
 async function launchWithGems(options = { dayNumber: 34 }) {
   const phone = await createPhone(options);
   serveContent(phone, 'gems', [createGem(1), createGem(33), createGem(35)]);
@@ -54,7 +56,7 @@ test('Home opens the archive again after a switch to another section', async () 
 
   await pressButton('All Gems');
 
-  expect(screen.getByRole('tab', { name: 'Gems' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Gems' })).toBeSelected();
 });
 
 test('Learn keeps its section across tab switches', async () => {
@@ -64,7 +66,7 @@ test('Learn keeps its section across tab switches', async () => {
 
   await openTab('Learn');
 
-  expect(screen.getByRole('tab', { name: 'Gems' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Gems' })).toBeSelected();
 });
 
 test('before placement, the archive leads to the answers about placement', async () => {

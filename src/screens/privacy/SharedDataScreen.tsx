@@ -32,6 +32,7 @@ export function SharedDataScreen() {
       {!isOnline && !account && (
         <MessageState
           icon={mdiCloudOffOutline}
+          tone="neutral"
           title={t('common.needsConnection')}
           message={t('privacy.shared.offlineEmpty')}
         />

@@ -7,7 +7,6 @@ import { TabScreen } from '@/components/ui/Screen';
 import { useIsSignInRequired } from '@/hooks/useServices';
 import { DataSection } from '@/screens/backup/components/DataSection';
 import { DeleteDataRow } from '@/screens/privacy/components/DeleteDataRow';
-import { SharedDataRow } from '@/screens/privacy/components/SharedDataRow';
 import { StudySection } from '@/screens/privacy/components/StudySection';
 import { NotificationSection } from '@/screens/reminders/components/NotificationSection';
 
@@ -26,9 +25,6 @@ export function ProfileScreen() {
       <NotificationSection />
       <StudySection />
       <DataSection />
-      <RowGroup>
-        <SharedDataRow />
-      </RowGroup>
       <AboutSection />
       <RowGroup>
         <SignOutRow />

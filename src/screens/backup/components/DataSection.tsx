@@ -13,6 +13,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Column } from '@/components/ui/Stack';
 import { useFormatTimestamp } from '@/hooks/useDeviceState';
 import { useUserData } from '@/hooks/useUserData';
+import { SharedDataRow } from '@/screens/privacy/components/SharedDataRow';
 
 export function DataSection() {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export function DataSection() {
           caption={t('backup.section.restoreCaption')}
           onPress={() => navigation.navigate('Restore')}
         />
+        <SharedDataRow />
       </RowGroup>
       <Banner tone="neutral" icon={mdiCellphoneLock} message={t('backup.section.localOnly')} />
     </Column>
