@@ -75,6 +75,8 @@ export const prediction: typeof english = {
     notSent:
       'Spitzname, Notizen und Erinnerungen bleiben auf diesem Handy. Du kannst im Profil jederzeit widerrufen; der Server löscht die Daten dann.',
     pastForecast: 'Die Prognose gilt für die Tage 91 bis 270. Bei dir sind sie alle schon vorbei.',
+    endsStudy:
+      'Du nimmst mit einem anderen Datum der Einlage oder Spiralentyp an der Studie teil. Das Freischalten beendet deine Teilnahme und löscht deine Studientage vom Server.',
     agreement: 'Ich willige ein, dass Ebba diese Gesundheitsdaten für meine Prognose verwendet.',
     offline: 'Versuche es erneut, wenn du online bist.',
     unlock: 'Freischalten',

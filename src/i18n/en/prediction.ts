@@ -74,6 +74,8 @@ export const prediction = {
       'Your nickname, notes and reminders stay on this phone. You can withdraw in Profile at any time, and the server then deletes this data.',
     pastForecast:
       'The prediction covers days 91–270. For you, all of those days have already passed.',
+    endsStudy:
+      'You joined the study with another placement date or coil type. Unlocking ends your part in it and deletes your study days from the server.',
     agreement: 'I agree that Ebba uses this health data to work out my prediction.',
     offline: 'Try again when you are back online.',
     unlock: 'Unlock',

@@ -13,6 +13,7 @@ import { LAST_FORECAST_DAY } from '@/domain/prediction';
 import type { PlacedProfile } from '@/domain/profile';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useUnlockMutation } from '@/hooks/usePrediction';
+import { useStudyStatus } from '@/hooks/useStudy';
 
 import { OfflineBanner } from './OfflineBanner';
 
@@ -25,6 +26,7 @@ interface ConsentSheetProps {
 export function ConsentSheet({ profile, eligibility, onClose }: ConsentSheetProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const study = useStudyStatus();
   const unlock = useUnlockMutation();
   const [hasAgreed, setHasAgreed] = useState(false);
 
@@ -68,6 +70,9 @@ export function ConsentSheet({ profile, eligibility, onClose }: ConsentSheetProp
     >
       {eligibility.dayNumber > LAST_FORECAST_DAY && (
         <Banner tone="warning" message={t('prediction.consent.pastForecast')} />
+      )}
+      {study.state === 'otherPlacement' && (
+        <Banner tone="warning" message={t('prediction.consent.endsStudy')} />
       )}
       <Text color="onSurfaceVariant">{t('prediction.consent.introduction')}</Text>
       <SharedItemList
