@@ -76,7 +76,7 @@ describe('sign-out', () => {
 
     await signOutFromProfile();
 
-    expect(screen.getByText('That did not work. Please try again.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Ebba could not save this on your phone/)).toBeOnTheScreen();
   });
 
   test('shows the next user none of the entries', async () => {
