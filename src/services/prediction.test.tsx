@@ -1,5 +1,5 @@
 import { advanceTime, launchApp, pressButton, pressControl } from '@test/app';
-import { loseNextResponse } from '@test/fakeServer';
+import { joinStudyOnServer, loseNextResponse } from '@test/fakeServer';
 import { createPhone, listRequests } from '@test/phone';
 import { screen } from '@testing-library/react-native';
 
@@ -50,4 +50,12 @@ test('an unlock can be repeated after storage rejected its request id', async ()
   await pressButton('Unlock');
 
   expect(screen.getByText('Your likely profile')).toBeOnTheScreen();
+});
+
+test('warns that an unlock ends a participation with another placement', async () => {
+  joinStudyOnServer(phone, '2026-12-01');
+
+  await openConsentSheet();
+
+  expect(screen.getByText(/deletes your study days/)).toBeOnTheScreen();
 });
