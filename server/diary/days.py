@@ -5,8 +5,6 @@ from datetime import date, timedelta
 
 from django.utils import timezone
 
-WINDOW_LENGTH_DAYS = 30
-
 # A phone's calendar date differs from the UTC date by at most one day.
 TIME_ZONE_TOLERANCE = timedelta(days=1)
 

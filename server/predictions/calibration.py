@@ -6,12 +6,12 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy import optimize, stats
 
-from diary.days import WINDOW_LENGTH_DAYS
+from predictions.correlation import build_correlation_matrix
 from predictions.marginals import WindowMarginal
 from predictions.published_figures import CYCLE_LENGTH_DAYS, AmenorrhoeaRate, CycleSummary
 from predictions.windows import (
     OBSERVED_WINDOW_INDICES,
-    build_correlation_matrix,
+    WINDOW_LENGTH_DAYS,
     get_window_index,
 )
 

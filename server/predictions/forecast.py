@@ -7,12 +7,12 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy import stats
 
-from diary.days import WINDOW_LENGTH_DAYS
+from predictions.correlation import build_correlation_matrix
 from predictions.parameters import get_marginals, get_parameters
 from predictions.windows import (
     FORECAST_WINDOW_INDICES,
     OBSERVED_WINDOW_INDICES,
-    build_correlation_matrix,
+    WINDOW_LENGTH_DAYS,
 )
 
 PROFILE_MOSTLY_ABSENT = "P1_mostly_absent"

@@ -6,7 +6,7 @@ import numpy as np
 from numpy.typing import ArrayLike, NDArray
 from scipy import stats
 
-from diary.days import WINDOW_LENGTH_DAYS
+from predictions.windows import WINDOW_LENGTH_DAYS
 
 
 @dataclass(frozen=True)

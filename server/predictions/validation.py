@@ -4,10 +4,9 @@ from collections import Counter
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 
-from diary.days import WINDOW_LENGTH_DAYS
 from predictions.forecast import Forecast, WindowObservation, classify_profile
 from predictions.parameters import get_marginals
-from predictions.windows import FORECAST_WINDOW_INDICES
+from predictions.windows import FORECAST_WINDOW_INDICES, WINDOW_LENGTH_DAYS
 
 MIN_RECORDED_DAYS_PER_WINDOW = 27
 MIN_COMPLETE_DIARY_COUNT = 30

@@ -5,12 +5,11 @@ from datetime import timedelta
 
 from django.db.models import Count, F, Q, QuerySet
 
-from diary.days import WINDOW_LENGTH_DAYS
 from diary.models import Level
 from predictions.forecast import Forecast, WindowObservation
 from predictions.models import Prediction, PredictionStatus
 from predictions.validation import ValidationCase
-from predictions.windows import FORECAST_WINDOW_INDICES
+from predictions.windows import FORECAST_WINDOW_INDICES, WINDOW_LENGTH_DAYS
 from study.models import StudyParticipation
 
 CHUNK_SIZE = 500

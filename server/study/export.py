@@ -7,17 +7,17 @@ from uuid import UUID
 
 from diary.days import STUDY_DAYS, get_day_number
 from diary.models import DiaryEntry
+from predictions.windows import FORECAST_WINDOW_INDICES
 from study.models import StudyParticipation
 
 EXPORT_BATCH_SIZE = 200
 
 STUDY_DAY_NUMBERS = range(STUDY_DAYS.first_day, STUDY_DAYS.last_day + 1)
-FORECAST_WINDOW_NUMBERS = range(4, 10)
 
 PREDICTION_COLUMNS = (
     "algorithm_version",
     "predicted_profile",
-    *(f"predicted_window_{number}" for number in FORECAST_WINDOW_NUMBERS),
+    *(f"predicted_window_{index + 1}" for index in FORECAST_WINDOW_INDICES),
 )
 EXPORT_COLUMNS = (
     "pseudonym",
@@ -36,11 +36,11 @@ def generate_export_batches() -> Iterator[list[list[object]]]:
         .select_related("user__profile", "user__prediction")
         .order_by("pseudonym")
     )
-    remaining = participations
-    while batch := list(remaining[:EXPORT_BATCH_SIZE]):
+    remaining_participations = participations
+    while batch := list(remaining_participations[:EXPORT_BATCH_SIZE]):
         entries_by_user_id = get_entries_by_user_id([item.user_id for item in batch])
         yield [build_row(item, entries_by_user_id[item.user_id]) for item in batch]
-        remaining = participations.filter(pseudonym__gt=batch[-1].pseudonym)
+        remaining_participations = participations.filter(pseudonym__gt=batch[-1].pseudonym)
 
 
 def get_entries_by_user_id(user_ids: list[UUID]) -> dict[UUID, list[tuple[date, str]]]:

@@ -38,7 +38,7 @@ def test_production_passes_the_deployment_checks():
 
 
 @pytest.mark.parametrize("missing_name", PRODUCTION_VARIABLES)
-def test_asgi_entry_point_has_no_default_for(missing_name):
+def test_asgi_entry_point_requires_each_production_variable(missing_name):
     variables = PRODUCTION_VARIABLES.copy()
     del variables[missing_name]
 
@@ -49,6 +49,12 @@ def test_asgi_entry_point_has_no_default_for(missing_name):
 
 def test_api_process_does_not_import_numpy():
     script = "import sys, config.asgi, config.urls; print('numpy' in sys.modules)"
+
+    assert run_python("-c", script).stdout.strip() == "False"
+
+
+def test_forecast_module_does_not_import_django():
+    script = "import sys, predictions.forecast; print('django' in sys.modules)"
 
     assert run_python("-c", script).stdout.strip() == "False"
 

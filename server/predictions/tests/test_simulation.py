@@ -4,10 +4,10 @@ import numpy as np
 import pytest
 from scipy import stats
 
+from predictions.correlation import build_correlation_matrix
 from predictions.forecast import WindowObservation, compute_forecast
 from predictions.parameters import get_marginals
 from predictions.validation import ValidationCase, compute_validation_totals
-from predictions.windows import build_correlation_matrix
 
 
 def simulate_counts(device_type, window_indices, user_count):
