@@ -23,6 +23,10 @@ class ReadOnlyAdmin(admin.ModelAdmin[ModelT]):
     def get_fields(self, request: HttpRequest, obj: ModelT | None = None) -> tuple[str, ...]:
         return tuple(map(str, self.list_display))
 
+    def lookup_allowed(self, lookup: str, value: str, request: HttpRequest | None = None) -> bool:
+        # By default, a query string can filter by any model field, which reveals its value.
+        return any(lookup == name or lookup.startswith(f"{name}__") for name in self.list_filter)
+
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
 

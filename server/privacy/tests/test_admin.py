@@ -1,6 +1,7 @@
 import pytest
 from django.contrib import admin
 from django.urls import reverse
+from django.utils.formats import date_format
 
 from diary.tests.helpers import post_consent
 from privacy.models import DeletionRequest
@@ -23,13 +24,40 @@ def test_no_page_shows_an_email_placement_date_or_result(
     admin_client, user, user_client, placement_date
 ):
     share_all_data(user_client, placement_date)
-    private_values = [user.email, placement_date.isoformat(), user.prediction.get_profile_display()]
+    private_values = [
+        user.email,
+        placement_date.isoformat(),
+        date_format(placement_date),
+        user.prediction.profile,
+        user.prediction.get_profile_display(),
+    ]
 
     for url in get_console_urls():
         response = admin_client.get(url, follow=True)
 
         assert response.status_code == 200, url
         assert [value for value in private_values if value in response.text] == [], url
+
+
+@pytest.mark.parametrize("query", ["profile=P2_decreasing", "placement_date__year=2026"])
+def test_list_cannot_be_filtered_by_a_hidden_field(admin_client, query):
+    assert admin_client.get(f"/admin/predictions/prediction/?{query}").status_code == 400
+
+
+@pytest.mark.parametrize(
+    "url",
+    [
+        "/admin/predictions/prediction/?status__exact=ready",
+        "/admin/privacy/feedback/?rating=4&q=calm",
+        "/admin/study/studyparticipation/?user__profile__country__exact=DE",
+    ],
+)
+def test_list_can_be_filtered_by_its_declared_filters(
+    admin_client, user_client, placement_date, url
+):
+    share_all_data(user_client, placement_date)
+
+    assert admin_client.get(url).context["cl"].result_count == 1
 
 
 def test_feedback_is_shown_as_text(admin_client, user_client):
