@@ -26,7 +26,7 @@ export type Storyboard = {
   slug: string;
   title: Record<Locale, Lines>;
   /** The illustration of the poster and the opening card. */
-  Motif: ComponentType;
+  CoverIllustration: ComponentType;
   scenes: Scene[];
   closing: Record<Locale, Lines>;
 };

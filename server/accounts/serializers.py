@@ -49,7 +49,7 @@ class SignInRequestSerializer(EmailRequestSerializer):
 
 
 class RefreshTokenRequestSerializer(serializers.Serializer[Any]):
-    refresh = serializers.CharField(max_length=2048)
+    refresh = serializers.CharField(source="refresh_token", max_length=2048)
 
 
 class SessionSerializer(serializers.Serializer[SessionTokens]):

@@ -10,7 +10,7 @@ from accounts.sessions import SessionTokens, revoke_all_sessions, start_session
 from core.errors import CodeNotRecognisedError, EmailTakenError, InvalidCredentialsError
 
 
-def sign_up(
+def sign_up_user(
     *, email: str, password: str, country: str, code: str, reservation_id: UUID, terms_version: str
 ) -> SessionTokens:
     """Create an account and consume one use of `code`. Repeating the call only adds a session."""
@@ -49,7 +49,7 @@ def sign_up(
         return start_session(user=user)
 
 
-def sign_in(*, email: str, password: str) -> SessionTokens:
+def sign_in_user(*, email: str, password: str) -> SessionTokens:
     user = authenticate(username=email, password=password)
     # Operators have no profile and cannot use the app.
     if user is None or not hasattr(user, "profile"):

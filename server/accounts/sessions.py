@@ -29,9 +29,9 @@ def start_session(*, user: User) -> SessionTokens:
     return encode_tokens(token)
 
 
-def refresh_session(*, refresh: str) -> SessionTokens:
-    """Return new tokens. `refresh` stays valid, so a lost response does not end the session."""
-    token = decode_refresh_token(refresh)
+def refresh_session(*, refresh_token: str) -> SessionTokens:
+    """Return new tokens. `refresh_token` stays valid, so a client can repeat the request."""
+    token = decode_refresh_token(refresh_token)
     if filter_sessions(token).update(refreshed_at=timezone.now()) == 0:
         raise InvalidSessionError("The session has been revoked.")
     token.set_jti()
@@ -40,10 +40,10 @@ def refresh_session(*, refresh: str) -> SessionTokens:
     return encode_tokens(token)
 
 
-def revoke_session(*, refresh: str) -> None:
-    """Delete the session of `refresh`. An invalid token grants no access, so it is no error."""
+def revoke_session(*, refresh_token: str) -> None:
+    """Delete the session of `refresh_token`. An invalid token is ignored."""
     with suppress(InvalidSessionError):
-        filter_sessions(decode_refresh_token(refresh)).delete()
+        filter_sessions(decode_refresh_token(refresh_token)).delete()
 
 
 def revoke_all_sessions(*, user: User) -> None:
@@ -64,10 +64,10 @@ def filter_sessions(token: Token) -> QuerySet[DeviceSession]:
     return DeviceSession.objects.filter(id=token.get(SESSION_ID_CLAIM), user__is_active=True)
 
 
-def decode_refresh_token(refresh: str) -> RefreshToken:
-    """Verify the signature, type and expiry of `refresh`, but not that its session exists."""
+def decode_refresh_token(refresh_token: str) -> RefreshToken:
+    """Verify the signature, type and expiry of `refresh_token`, but not that its session exists."""
     try:
-        return RefreshToken(refresh)  # type: ignore[arg-type]
+        return RefreshToken(refresh_token)  # type: ignore[arg-type]
     except TokenError as error:
         raise InvalidSessionError("The refresh token is invalid or expired.") from error
 

@@ -16,7 +16,7 @@ from accounts.serializers import (
     SignInRequestSerializer,
     SignUpRequestSerializer,
 )
-from accounts.services import sign_in, sign_up
+from accounts.services import sign_in_user, sign_up_user
 from accounts.sessions import refresh_session, revoke_session
 from accounts.tasks import send_password_reset_email
 from accounts.throttling import EmailThrottle
@@ -58,7 +58,7 @@ class SignUpView(PublicAPIView):
     )
     def post(self, request: Request) -> Response:
         """Creates an account. Repeating the request returns another session for it."""
-        tokens = sign_up(**validate_body(request, SignUpRequestSerializer))
+        tokens = sign_up_user(**validate_body(request, SignUpRequestSerializer))
         return Response(SessionSerializer(tokens).data, status=HTTPStatus.CREATED)
 
 
@@ -73,7 +73,7 @@ class SignInView(PublicAPIView):
     )
     def post(self, request: Request) -> Response:
         """Starts a session."""
-        tokens = sign_in(**validate_body(request, SignInRequestSerializer))
+        tokens = sign_in_user(**validate_body(request, SignInRequestSerializer))
         return Response(SessionSerializer(tokens).data)
 
 

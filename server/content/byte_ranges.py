@@ -12,11 +12,11 @@ def parse_byte_range(range_header: str, file_size: int) -> range | None:
     match = SINGLE_RANGE_PATTERN.fullmatch(range_header)
     if match is None:
         return None
-    first, last = match.groups()
-    if first and last:
-        return range(int(first), min(int(last) + 1, file_size))
-    if first:
-        return range(int(first), file_size)
-    if last:
-        return range(max(file_size - int(last), 0), file_size)
+    first_offset, last_offset = match.groups()
+    if first_offset and last_offset:
+        return range(int(first_offset), min(int(last_offset) + 1, file_size))
+    if first_offset:
+        return range(int(first_offset), file_size)
+    if last_offset:
+        return range(max(file_size - int(last_offset), 0), file_size)
     return None

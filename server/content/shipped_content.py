@@ -42,9 +42,13 @@ def read_gems(directory: Path) -> Iterator[ShippedItem]:
     sources = read_toml(directory / "sources.toml")
     for path in sorted((directory / "gems").glob("*.toml")):
         for slug, entry in read_toml(path).items():
-            audience = {"publish_day": entry["publish_day"], "country": entry.get("country", "")}
+            publication_fields = {
+                "publish_day": entry["publish_day"],
+                "country": entry.get("country", ""),
+            }
             for locale in Locale.values:
-                yield ShippedItem(slug, locale, audience | get_texts(entry, locale, sources))
+                texts = get_texts(entry, locale, sources)
+                yield ShippedItem(slug, locale, publication_fields | texts)
 
 
 def read_videos(directory: Path) -> Iterator[ShippedItem]:

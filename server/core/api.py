@@ -1,4 +1,4 @@
-"""Building blocks for API views."""
+"""Base class and request validation for API views."""
 
 from typing import Any
 

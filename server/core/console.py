@@ -1,4 +1,4 @@
-"""Building blocks for the operator console."""
+"""Read-only lists and CSV downloads for the operator console."""
 
 import csv
 import io

@@ -13,7 +13,9 @@ UPLOAD_PURPOSES = [str(kind) for kind in COVERED_DAYS_BY_KIND]
 
 def validate_not_in_future(value: date) -> None:
     if value > get_latest_local_date():
-        raise serializers.ValidationError("The date is in the future in every zone.", "future_date")
+        raise serializers.ValidationError(
+            "value is in the future in every time zone.", "future_date"
+        )
 
 
 class PlacementSerializer(serializers.Serializer[Any]):
@@ -44,9 +46,10 @@ class DiaryUploadRequestSerializer(PlacementSerializer):
         for field, dates in dates_by_field.items():
             for day in dates:
                 if get_day_number(attrs["placement_date"], day) not in covered_days:
-                    message = "A date is outside the days that the purpose covers."
+                    message = f"{field} contains a date outside {covered_days}."
                     raise serializers.ValidationError({field: message}, "date_not_covered")
                 if day in seen_dates:
-                    raise serializers.ValidationError({field: "A date repeats."}, "duplicate_date")
+                    message = f"{field} contains a duplicate date."
+                    raise serializers.ValidationError({field: message}, "duplicate_date")
                 seen_dates.add(day)
         return attrs

@@ -51,8 +51,8 @@ def read_amenorrhoea_rates(dose_mg: float) -> list[AmenorrhoeaRate]:
     ]
 
 
-def _read_rows(file_name: str, dose_mg: float) -> list[dict[str, str]]:
-    """Return the rows of `file_name` for `dose_mg` in chronological order."""
-    with (DATA_DIRECTORY / file_name).open(encoding="utf-8", newline="") as file:
+def _read_rows(filename: str, dose_mg: float) -> list[dict[str, str]]:
+    """Return the rows of `filename` for `dose_mg` in chronological order."""
+    with (DATA_DIRECTORY / filename).open(encoding="utf-8", newline="") as file:
         rows = [row for row in csv.DictReader(file) if float(row["dose_mg"]) == dose_mg]
     return sorted(rows, key=lambda row: int(row["first_day"]))

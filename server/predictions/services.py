@@ -10,7 +10,7 @@ from core.errors import NotEligibleError
 from diary.days import PREDICTION_DAYS, get_day_number, get_latest_local_date
 from diary.models import Level
 from predictions.models import Prediction, PredictionStatus
-from predictions.results import filter_pending, find_current_prediction
+from predictions.results import filter_pending_prediction, find_current_prediction
 from predictions.tasks import compute_prediction
 from predictions.windows import OBSERVED_WINDOW_INDICES, get_window_index
 from privacy.consents import require_consent
@@ -73,5 +73,5 @@ def queue_prediction(*, prediction: Prediction) -> None:
         compute_prediction.apply_async(args=(str(prediction.id),), retry=False)
     except kombu.exceptions.OperationalError:
         logger.exception("The broker did not accept a prediction task")
-        filter_pending(str(prediction.id)).update(status=PredictionStatus.FAILED)
+        filter_pending_prediction(str(prediction.id)).update(status=PredictionStatus.FAILED)
         prediction.status = PredictionStatus.FAILED

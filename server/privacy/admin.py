@@ -19,7 +19,7 @@ class FeedbackAdmin(ReadOnlyAdmin[Feedback]):
 
 
 class DeletionRequestForm(forms.ModelForm[DeletionRequest]):
-    """Files a request for someone who asked outside the app, for example after losing a phone."""
+    """Creates the deletion request of the app user with `email`."""
 
     email = forms.EmailField(
         help_text="Saving disables this app account at once. This cannot be undone."

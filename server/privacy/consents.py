@@ -20,12 +20,12 @@ COVERED_DAYS_BY_KIND: dict[str, DayRange] = {
 
 
 def get_latest_consents(*, user: User) -> QuerySet[ConsentRecord]:
-    """Return the record in force for each kind that `user` has ever answered."""
+    """Return the latest consent record of `user` for each kind."""
     return user.consents.order_by("kind", "-id").distinct("kind")
 
 
 def get_granted_consents(*, user: User) -> dict[str, ConsentRecord]:
-    """Return the grants in force, by kind."""
+    """Return the latest records of `user` that have `granted` set, keyed by kind."""
     return {record.kind: record for record in get_latest_consents(user=user) if record.granted}
 
 

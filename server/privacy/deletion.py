@@ -10,12 +10,12 @@ from privacy.models import DeletionRequest, DeletionState
 DELETION_BATCH_SIZE = 200
 
 
-def request_deletion_with_token(*, refresh: str) -> None:
-    """File the deletion request of the user of `refresh`.
+def request_deletion_with_token(*, refresh_token: str) -> None:
+    """Create the deletion request of the user of `refresh_token`.
 
-    The request revokes `refresh`, so a revoked token is accepted if its user has a request.
+    The request revokes `refresh_token`, so a revoked token is accepted if its user has a request.
     """
-    token = decode_refresh_token(refresh)
+    token = decode_refresh_token(refresh_token)
     user = find_session_user(token)
     if user is not None:
         request_deletion(user=user)

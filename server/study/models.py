@@ -8,7 +8,7 @@ from core.choices import Country
 
 
 class StudyState(models.TextChoices):
-    """The states that the server knows. An invitation and its refusal stay on the phone."""
+    """The server-side states. Only the app stores `invited` and `declined`."""
 
     JOINED = "joined"
     WITHDRAWN = "withdrawn"

@@ -13,7 +13,7 @@ from privacy.consents import require_consent, withdraw_consent
 from privacy.models import ConsentKind
 from study.models import StudyParticipation, StudyState, StudyWindow
 
-# Sync outlasts the study so that days recorded offline still arrive.
+# Uploads are accepted after STUDY_DAYS, so that days recorded offline can still be synced.
 SYNC_GRACE_DAY_COUNT = 14
 SYNC_DAYS = DayRange(STUDY_DAYS.first_day, STUDY_DAYS.last_day + SYNC_GRACE_DAY_COUNT)
 

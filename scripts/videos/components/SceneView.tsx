@@ -6,7 +6,7 @@ import { type Scene, SCENE_SECONDS } from '../storyboard';
 import { FadeIn, Group, Paragraph } from './primitives';
 
 const EXIT_SECONDS = 0.35;
-const DISC_RADIUS = 142;
+const BACKDROP_RADIUS = 142;
 const HEADING_STYLE = {
   fontSize: 33,
   lineHeight: 38,
@@ -26,14 +26,14 @@ export function SceneView({ scene }: { scene: Scene }) {
 }
 
 /** The round backdrop of an illustration, which also clips it. */
-export function Disc({ children }: PropsWithChildren) {
+export function CircularBackdrop({ children }: PropsWithChildren) {
   const progress = getProgress(useScene().time, 0, 0.6, easeOut);
   return (
     <Group scale={interpolate(0.85, 1, progress)} opacity={progress}>
       <clipPath id="disc">
-        <circle r={DISC_RADIUS} />
+        <circle r={BACKDROP_RADIUS} />
       </clipPath>
-      <circle r={DISC_RADIUS} fill={colors.tertiaryContainer} />
+      <circle r={BACKDROP_RADIUS} fill={colors.tertiaryContainer} />
       <g clipPath="url(#disc)">{children}</g>
     </Group>
   );
@@ -46,9 +46,9 @@ function SplitLayout({ scene }: { scene: Scene }) {
   return (
     <>
       <Group x={484} y={168} scale={0.96}>
-        <Disc>
+        <CircularBackdrop>
           <scene.Illustration />
-        </Disc>
+        </CircularBackdrop>
       </Group>
       <Group x={30} y={194 - textHeight / 2}>
         <Paragraph lines={heading} y={0} {...HEADING_STYLE} />

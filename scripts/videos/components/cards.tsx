@@ -5,7 +5,7 @@ import { easeOut, getProgress, interpolate, useScene } from '../animation';
 import { colors } from '../palette';
 import type { Storyboard } from '../storyboard';
 import { FadeIn, Group, Label, Paragraph, ScaleIn, Stroke } from './primitives';
-import { Disc } from './SceneView';
+import { CircularBackdrop } from './SceneView';
 import { Wave } from './Wave';
 
 type CardProps = { storyboard: Storyboard };
@@ -19,7 +19,7 @@ export function Logo({ waterColor = colors.background }: { waterColor?: string }
   );
 }
 
-/** The motif rising from the waves. The centre stays free for the app's play button. */
+/** Draws the cover illustration between the waves. The centre stays free for the app's play button. */
 export function CoverArt({ storyboard }: CardProps) {
   const { time } = useScene();
   return (
@@ -28,9 +28,9 @@ export function CoverArt({ storyboard }: CardProps) {
       <Group x={496} y={interpolate(240, 178, getProgress(time, 0, 1.6, easeOut))} scale={0.82}>
         <circle r={162} fill={colors.surface} fillOpacity={0.08} />
         <circle r={186} fill={colors.surface} fillOpacity={0.05} />
-        <Disc>
-          <storyboard.Motif />
-        </Disc>
+        <CircularBackdrop>
+          <storyboard.CoverIllustration />
+        </CircularBackdrop>
       </Group>
       <Wave y={284} amplitude={10} phase={0.75 + time / 9} fill={colors.ringEnd} />
       <Wave y={316} amplitude={9} phase={time / 7} fill={colors.onPrimaryContainer} />

@@ -82,12 +82,12 @@ export function HormoneRelease() {
     <Group scale={interpolate(1, 1.55, getProgress(time, 0.4, 1.6))}>
       <Uterus>
         {createRange(16).map((index) => {
-          const lifeFraction = (Math.max(0, time - 1.4 - index * 0.2) / 3.2) % 1;
+          const cycleProgress = (Math.max(0, time - 1.4 - index * 0.2) / 3.2) % 1;
           return (
             <Group key={index} y={-14} rotation={index * GOLDEN_ANGLE_DEGREES}>
               <circle
-                cx={46 * lifeFraction}
-                r={3.2 * Math.sin(Math.PI * lifeFraction)}
+                cx={46 * cycleProgress}
+                r={3.2 * Math.sin(Math.PI * cycleProgress)}
                 fill={colors.ringEnd}
                 stroke={colors.surface}
                 strokeWidth={0.8}

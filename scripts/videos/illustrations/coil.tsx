@@ -5,16 +5,16 @@ import { FadeIn, Group, Label, Mirrored, Stroke } from '../components/primitives
 import { colors } from '../palette';
 
 function Arm({ spread }: { spread: number }) {
-  const bend = { x: interpolate(5, 30, spread), y: interpolate(-30, -26, spread) };
-  const tip = { x: interpolate(8, 78, spread), y: interpolate(-56, -12, spread ** 2) };
+  const controlPoint = { x: interpolate(5, 30, spread), y: interpolate(-30, -26, spread) };
+  const endPoint = { x: interpolate(8, 78, spread), y: interpolate(-56, -12, spread ** 2) };
   return (
     <>
       <Stroke
-        d={`M0 16C2 -26 ${bend.x} ${bend.y} ${tip.x} ${tip.y}`}
+        d={`M0 16C2 -26 ${controlPoint.x} ${controlPoint.y} ${endPoint.x} ${endPoint.y}`}
         color={colors.primary}
         width={10}
       />
-      <circle cx={tip.x} cy={tip.y} r={8} fill={colors.primary} />
+      <circle cx={endPoint.x} cy={endPoint.y} r={8} fill={colors.primary} />
     </>
   );
 }

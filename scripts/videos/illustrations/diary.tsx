@@ -132,12 +132,12 @@ export function LevelDefinitions() {
   ));
 }
 
-const TAP_DELAY = 3.2;
+const TAP_DELAY_SECONDS = 3.2;
 
 export function QuickLog() {
   const { time, labels } = useScene();
-  const pointerProgress = getProgress(time, TAP_DELAY - 1.3, 1.2);
-  const selectionProgress = getProgress(time, TAP_DELAY, 0.4);
+  const pointerProgress = getProgress(time, TAP_DELAY_SECONDS - 1.3, 1.2);
+  const selectionProgress = getProgress(time, TAP_DELAY_SECONDS, 0.4);
   return (
     <>
       {(['none', 'spotting', 'bleeding'] as const).map((level, index) => {
@@ -169,9 +169,9 @@ export function QuickLog() {
       })}
       <Group x={interpolate(130, 50, pointerProgress)} y={interpolate(130, 0, pointerProgress)}>
         <circle r={20 * (1 - selectionProgress)} fill={colors.primary} fillOpacity={0.45} />
-        <Ripple delay={TAP_DELAY} radius={64} color={colors.spotting} />
+        <Ripple delay={TAP_DELAY_SECONDS} radius={64} color={colors.spotting} />
       </Group>
-      <ScaleIn delay={TAP_DELAY + 0.3} x={115} y={-24}>
+      <ScaleIn delay={TAP_DELAY_SECONDS + 0.3} x={115} y={-24}>
         <circle r={12} fill={colors.surface} />
         <Icon path={mdiCheckCircle} size={32} color={colors.onSpottingContainer} />
       </ScaleIn>

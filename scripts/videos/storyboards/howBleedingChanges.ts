@@ -11,7 +11,7 @@ import type { Storyboard } from '../storyboard';
 export const howBleedingChanges: Storyboard = {
   slug: 'how-bleeding-changes',
   title: { en: ['How bleeding', 'changes'], de: ['So ändert sich', 'die Blutung'] },
-  Motif: DecreasingBars,
+  CoverIllustration: DecreasingBars,
   scenes: [
     {
       Illustration: LevelDefinitions,

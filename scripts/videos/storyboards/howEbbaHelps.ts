@@ -12,7 +12,7 @@ import type { Storyboard } from '../storyboard';
 export const howEbbaHelps: Storyboard = {
   slug: 'how-ebba-helps',
   title: { en: ['How Ebba', 'helps you'], de: ['So hilft', 'dir Ebba'] },
-  Motif: CompletedDiary,
+  CoverIllustration: CompletedDiary,
   scenes: [
     {
       Illustration: QuickLog,

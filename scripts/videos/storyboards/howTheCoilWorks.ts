@@ -6,7 +6,7 @@ import type { Storyboard } from '../storyboard';
 export const howTheCoilWorks: Storyboard = {
   slug: 'how-the-coil-works',
   title: { en: ['How a hormonal', 'coil works'], de: ['So wirkt die', 'Hormonspirale'] },
-  Motif: UnfoldingCoil,
+  CoverIllustration: UnfoldingCoil,
   scenes: [
     {
       Illustration: CoilSize,

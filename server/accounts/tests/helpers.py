@@ -10,7 +10,7 @@ def check_code(access_code, **overrides):
     return APIClient().post("/codes/check", body | overrides).json()["status"]
 
 
-def sign_up(access_code, **overrides):
+def post_sign_up(access_code, **overrides):
     body = {
         "email": "livia@example.org",
         "password": PASSWORD,
@@ -22,10 +22,10 @@ def sign_up(access_code, **overrides):
     return APIClient().post("/auth/signup", body | overrides)
 
 
-def sign_in(email, password=PASSWORD, **request_options):
+def post_sign_in(email, password=PASSWORD, **request_options):
     body = {"email": email, "password": password}
     return APIClient().post("/auth/signin", body, **request_options)
 
 
-def post_refresh(refresh):
-    return APIClient().post("/auth/refresh", {"refresh": refresh})
+def post_refresh(refresh_token):
+    return APIClient().post("/auth/refresh", {"refresh": refresh_token})

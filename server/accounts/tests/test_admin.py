@@ -30,7 +30,9 @@ def test_batch_downloads_the_created_codes(admin_client):
 
 
 def test_generated_codes_have_no_look_alike_characters(admin_client):
-    characters = {char for row in read_csv_rows(post_batch(admin_client)) for char in row["code"]}
+    rows = read_csv_rows(post_batch(admin_client))
+
+    characters = {character for row in rows for character in row["code"]}
 
     assert characters.isdisjoint("0OQD1IL2Z5S6G8BUV")
 

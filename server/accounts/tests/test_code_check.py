@@ -8,7 +8,7 @@ from django.utils import timezone
 from accounts.models import CodeReservation
 from accounts.tasks import delete_expired_records
 from accounts.tests.factories import AccessCodeFactory
-from accounts.tests.helpers import check_code, sign_up
+from accounts.tests.helpers import check_code, post_sign_up
 
 pytestmark = pytest.mark.django_db
 
@@ -53,7 +53,7 @@ def test_reservation_does_not_block_its_owner():
 
 def test_consumed_reservation_does_not_block_its_owner():
     access_code = AccessCodeFactory(max_uses=1)
-    sign_up(access_code, reservation_id=RESERVATION_ID)
+    post_sign_up(access_code, reservation_id=RESERVATION_ID)
 
     assert check_code(access_code, reservation_id=RESERVATION_ID) == "valid"
 

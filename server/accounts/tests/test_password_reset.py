@@ -8,7 +8,7 @@ from rest_framework.test import APIClient
 
 from accounts.sessions import start_session
 from accounts.tests.factories import create_bearer_client
-from accounts.tests.helpers import post_refresh, sign_in
+from accounts.tests.helpers import post_refresh, post_sign_in
 
 pytestmark = pytest.mark.django_db
 
@@ -36,8 +36,15 @@ def test_email_lookup_ignores_case_and_spaces(user):
     assert [message.to for message in mail.outbox] == [[user.email]]
 
 
-def test_unknown_address_gets_the_same_response_and_no_email():
-    assert request_reset("nobody@example.org").status_code == 204
+def test_known_and_unknown_addresses_get_the_same_response(user):
+    responses = [request_reset(user.email), request_reset("nobody@example.org")]
+
+    assert [(response.status_code, response.content) for response in responses] == [(204, b"")] * 2
+
+
+def test_unknown_address_gets_no_email():
+    request_reset("nobody@example.org")
+
     assert mail.outbox == []
 
 
@@ -45,7 +52,7 @@ def test_link_sets_a_new_password(client, user):
     response = submit_password(client, request_reset_link(user))
 
     assert "Your password is changed" in response.text
-    assert sign_in(user.email, NEW_PASSWORD).status_code == 200
+    assert post_sign_in(user.email, NEW_PASSWORD).status_code == 200
 
 
 def test_reset_revokes_every_token(client, user):
@@ -69,7 +76,7 @@ def test_page_explains_a_rejected_password(client, user, password, confirmation,
     response = submit_password(client, request_reset_link(user), password, confirmation)
 
     assert expected_message in response.text
-    assert sign_in(user.email).status_code == 200
+    assert post_sign_in(user.email).status_code == 200
 
 
 def test_link_works_once(client, user):

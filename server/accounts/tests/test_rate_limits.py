@@ -2,7 +2,7 @@ import pytest
 from rest_framework.throttling import SimpleRateThrottle
 
 from accounts.tests.factories import PASSWORD
-from accounts.tests.helpers import sign_in
+from accounts.tests.helpers import post_sign_in
 from core.tests.helpers import get_error
 
 pytestmark = pytest.mark.django_db
@@ -25,21 +25,21 @@ def test_route_is_rate_limited(api_client, path):
 
 
 def test_clients_have_separate_limits(user):
-    sign_in("nobody@example.org", REMOTE_ADDR="192.0.2.1")
+    post_sign_in("nobody@example.org", REMOTE_ADDR="192.0.2.1")
 
-    assert sign_in(user.email, REMOTE_ADDR="192.0.2.2").status_code == 200
+    assert post_sign_in(user.email, REMOTE_ADDR="192.0.2.2").status_code == 200
 
 
 def test_account_has_one_limit_across_clients(user):
-    sign_in(user.email, REMOTE_ADDR="192.0.2.1")
+    post_sign_in(user.email, REMOTE_ADDR="192.0.2.1")
 
-    assert sign_in(user.email.upper(), REMOTE_ADDR="192.0.2.2").status_code == 429
+    assert post_sign_in(user.email.upper(), REMOTE_ADDR="192.0.2.2").status_code == 429
 
 
 def test_forwarded_header_from_the_client_is_ignored(user):
-    sign_in("nobody@example.org", headers={"X-Forwarded-For": "192.0.2.1"})
+    post_sign_in("nobody@example.org", headers={"X-Forwarded-For": "192.0.2.1"})
 
-    assert sign_in(user.email, headers={"X-Forwarded-For": "192.0.2.2"}).status_code == 429
+    assert post_sign_in(user.email, headers={"X-Forwarded-For": "192.0.2.2"}).status_code == 429
 
 
 def test_console_sign_in_is_rate_limited(client, admin_user):

@@ -6,7 +6,7 @@ from django.utils import timezone
 from accounts.sessions import start_session
 from accounts.tasks import delete_expired_records
 from accounts.tests.factories import create_bearer_client
-from accounts.tests.helpers import post_refresh, sign_in
+from accounts.tests.helpers import post_refresh, post_sign_in
 from core.tests.helpers import get_error
 
 pytestmark = pytest.mark.django_db
@@ -18,23 +18,23 @@ def session(user):
 
 
 def test_sign_in_ignores_case_and_spaces_in_the_email(user):
-    assert sign_in(f" {user.email.upper()} ").json()["user_id"] == str(user.id)
+    assert post_sign_in(f" {user.email.upper()} ").json()["user_id"] == str(user.id)
 
 
 def test_wrong_password_and_unknown_email_get_the_same_response(user):
-    wrong_password_response = sign_in(user.email, "not the password")
-    unknown_email_response = sign_in("nobody@example.org")
+    wrong_password_response = post_sign_in(user.email, "not the password")
+    unknown_email_response = post_sign_in("nobody@example.org")
 
     assert get_error(wrong_password_response) == (401, "invalid_credentials")
     assert unknown_email_response.json() == wrong_password_response.json()
 
 
 def test_operator_cannot_sign_in_to_the_app(admin_user):
-    assert get_error(sign_in(admin_user.email)) == (401, "invalid_credentials")
+    assert get_error(post_sign_in(admin_user.email)) == (401, "invalid_credentials")
 
 
 def test_sign_in_ignores_an_invalid_bearer_token(user):
-    assert sign_in(user.email, headers={"Authorization": "Bearer expired"}).status_code == 200
+    assert post_sign_in(user.email, headers={"Authorization": "Bearer expired"}).status_code == 200
 
 
 def test_access_token_expires(session, time_machine):
@@ -43,11 +43,11 @@ def test_access_token_expires(session, time_machine):
     assert get_error(create_bearer_client(session.access).get("/me")) == (401, "not_authenticated")
 
 
-def test_refresh_token_is_no_bearer_token(session):
+def test_refresh_token_is_rejected_as_a_bearer_token(session):
     assert create_bearer_client(session.refresh).get("/me").status_code == 401
 
 
-def test_access_token_is_no_refresh_token(session):
+def test_access_token_is_rejected_as_a_refresh_token(session):
     assert get_error(post_refresh(session.access)) == (401, "not_authenticated")
 
 

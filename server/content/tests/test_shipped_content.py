@@ -64,11 +64,16 @@ def test_contains_no_brand_name(read_items):
 
 @pytest.mark.usefixtures("load_content")
 @pytest.mark.parametrize(("model", "min_item_count"), [(FaqItem, 36), (Gem, 40), (Video, 3)])
-def test_loads_valid_items_in_every_locale(model, min_item_count):
-    for item in model.objects.all():
-        item.full_clean()
-
+def test_loads_enough_items_in_every_locale(model, min_item_count):
     assert min(model.objects.filter(locale=locale).count() for locale in Locale) >= min_item_count
+
+
+@pytest.mark.usefixtures("load_content")
+@pytest.mark.parametrize("model", [FaqItem, Gem, Video])
+def test_loaded_items_pass_model_validation(model):
+    for item in model.objects.all():
+        # Raises ValidationError for an invalid field.
+        item.full_clean()
 
 
 @pytest.mark.usefixtures("load_content")

@@ -52,7 +52,7 @@ def test_openapi_file_is_current(capsys):
     assert yaml.safe_load(capsys.readouterr().out) == DOCUMENT
 
 
-def test_only_account_entry_routes_answer_without_a_token(api_client):
+def test_only_public_routes_respond_without_a_token(api_client):
     public_paths = {
         path
         for path, operations in DOCUMENT["paths"].items()

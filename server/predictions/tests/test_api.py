@@ -11,12 +11,9 @@ from accounts.tests.factories import UserFactory, create_authenticated_client
 from core.tests.helpers import get_error, run_concurrently
 from diary.tests.helpers import get_date, get_placement_date, post_consent, upload_diary
 from predictions.forecast import WindowObservation, compute_forecast, get_algorithm_version
-from predictions.tasks import compute_prediction
-from predictions.tests.helpers import unlock_prediction
-
-
-def suspend_worker():
-    return patch.object(compute_prediction, "apply_async")
+from predictions.models import Prediction
+from predictions.tasks import compute_prediction, fail_timed_out_predictions
+from predictions.tests.helpers import suspend_worker, unlock_prediction
 
 
 def get_prediction(client):
@@ -109,6 +106,20 @@ def test_prediction_fails_after_the_timeout(user_client, placement_date, time_ma
     time_machine.move_to(timezone.now() + timedelta(seconds=31))
 
     assert get_prediction(user_client)["status"] == "failed"
+
+
+@pytest.mark.parametrize(("age_seconds", "expected_status"), [(30, "pending"), (31, "failed")])
+def test_scheduled_job_fails_only_timed_out_predictions(
+    user_client, placement_date, time_machine, age_seconds, expected_status
+):
+    with suspend_worker():
+        unlock_prediction(user_client, placement_date)
+    requested_at = Prediction.objects.get().requested_at
+    time_machine.move_to(requested_at + timedelta(seconds=age_seconds), tick=False)
+
+    fail_timed_out_predictions()
+
+    assert Prediction.objects.get().status == expected_status
 
 
 def test_timed_out_prediction_can_be_retried(user_client, placement_date, time_machine):

@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import date
 from io import StringIO
 
 import pytest
@@ -6,6 +6,7 @@ from django.core.management import call_command
 
 from accounts.tests.factories import UserFactory
 from diary.models import DiaryEntry
+from diary.tests.helpers import get_date
 from predictions.models import Prediction
 from predictions.validation_cases import iterate_validation_cases
 from study.models import StudyParticipation
@@ -32,7 +33,7 @@ def create_participant(levels_by_day_number):
         monthly_upper_bounds=[13, 12, 11, 11, 11, 11],
     )
     DiaryEntry.objects.bulk_create(
-        DiaryEntry(user=user, date=PLACEMENT_DATE + timedelta(days=day_number - 1), level=level)
+        DiaryEntry(user=user, date=get_date(PLACEMENT_DATE, day_number), level=level)
         for day_number, level in levels_by_day_number.items()
     )
     return user

@@ -1,5 +1,3 @@
-from unittest.mock import patch
-
 import pytest
 from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
@@ -9,7 +7,7 @@ from accounts.tests.factories import UserFactory
 from config.asgi import application
 from predictions import consumers
 from predictions.tasks import compute_prediction
-from predictions.tests.helpers import unlock_prediction
+from predictions.tests.helpers import suspend_worker, unlock_prediction
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -36,7 +34,7 @@ def other_access_token():
 
 @pytest.fixture
 def pending_prediction_id(user_client, placement_date):
-    with patch.object(compute_prediction, "apply_async"):
+    with suspend_worker():
         return unlock_prediction(user_client, placement_date).json()["id"]
 
 
@@ -47,7 +45,7 @@ async def authenticate_socket(socket, token):
 
 
 @pytest.mark.usefixtures("pending_prediction_id")
-async def test_answers_the_token_with_the_current_status(socket, access_token):
+async def test_sends_the_current_status_after_authentication(socket, access_token):
     assert await authenticate_socket(socket, access_token) == {"status": "pending"}
 
 
@@ -55,7 +53,9 @@ async def test_status_is_null_without_a_prediction(socket, access_token):
     assert await authenticate_socket(socket, access_token) == {"status": None}
 
 
-async def test_announces_the_result(socket, access_token, pending_prediction_id):
+async def test_sends_the_status_when_the_worker_finishes(
+    socket, access_token, pending_prediction_id
+):
     await authenticate_socket(socket, access_token)
 
     await database_sync_to_async(compute_prediction)(pending_prediction_id)
@@ -63,7 +63,7 @@ async def test_announces_the_result(socket, access_token, pending_prediction_id)
     assert await socket.receive_json_from(timeout=5) == {"status": "ready"}
 
 
-async def test_announces_nothing_to_other_users(socket, other_access_token, pending_prediction_id):
+async def test_sends_nothing_to_other_users(socket, other_access_token, pending_prediction_id):
     await authenticate_socket(socket, other_access_token)
 
     await database_sync_to_async(compute_prediction)(pending_prediction_id)

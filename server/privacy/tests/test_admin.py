@@ -48,6 +48,7 @@ def test_list_cannot_be_filtered_by_a_hidden_field(admin_client, query):
     "url",
     [
         "/admin/predictions/prediction/?status__exact=ready",
+        "/admin/predictions/prediction/?requested_at__gte=2020-01-01T00:00Z",
         "/admin/privacy/feedback/?rating=4&q=calm",
         "/admin/study/studyparticipation/?user__profile__country__exact=DE",
     ],

@@ -5,7 +5,7 @@ from rest_framework.test import APIClient
 from accounts.models import User
 from accounts.sessions import revoke_session, start_session
 from accounts.tests.factories import AccessCodeFactory, UserFactory
-from accounts.tests.helpers import post_refresh, sign_in, sign_up
+from accounts.tests.helpers import post_refresh, post_sign_in, post_sign_up
 from core.tests.helpers import get_error
 from privacy import deletion
 from privacy.models import DeletionRequest
@@ -16,12 +16,12 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def refresh(user):
+def refresh_token(user):
     return start_session(user=user).refresh
 
 
-def post_deletion(refresh):
-    return APIClient().post("/deletion", {"refresh": refresh})
+def post_deletion(refresh_token):
+    return APIClient().post("/deletion", {"refresh": refresh_token})
 
 
 def find_models_containing(user_id):
@@ -33,43 +33,50 @@ def find_models_containing(user_id):
     }
 
 
-def test_request_is_filed_as_open(user, refresh):
-    assert post_deletion(refresh).status_code == 204
+def test_request_is_created_as_open(user, refresh_token):
+    assert post_deletion(refresh_token).status_code == 204
     assert DeletionRequest.objects.get(user_id=user.id).state == "open"
 
 
-def test_request_ends_all_access_at_once(user, user_client, refresh):
-    post_deletion(refresh)
+def test_request_ends_all_access_at_once(user, user_client, refresh_token):
+    post_deletion(refresh_token)
 
     assert user_client.get("/me").status_code == 401
-    assert post_refresh(refresh).status_code == 401
-    assert sign_in(user.email).status_code == 401
+    assert post_refresh(refresh_token).status_code == 401
+    assert post_sign_in(user.email).status_code == 401
 
 
-def test_request_releases_the_email_at_once(user, refresh):
-    post_deletion(refresh)
+def test_request_releases_the_email_at_once(user, refresh_token):
+    post_deletion(refresh_token)
 
-    assert sign_up(AccessCodeFactory(), email=user.email).status_code == 201
-
-
-def test_repeated_request_succeeds(refresh):
-    post_deletion(refresh)
-
-    assert post_deletion(refresh).status_code == 204
+    assert post_sign_up(AccessCodeFactory(), email=user.email).status_code == 201
 
 
-def test_repeated_request_succeeds_after_the_records_are_deleted(refresh):
-    post_deletion(refresh)
+def test_repeated_request_succeeds(refresh_token):
+    post_deletion(refresh_token)
+
+    assert post_deletion(refresh_token).status_code == 204
+
+
+def test_repeated_request_succeeds_after_the_records_are_deleted(refresh_token):
+    post_deletion(refresh_token)
     process_deletion_requests()
 
-    assert post_deletion(refresh).status_code == 204
+    assert post_deletion(refresh_token).status_code == 204
+
+
+def test_job_marks_the_request_as_done(refresh_token):
+    post_deletion(refresh_token)
+
+    process_deletion_requests()
+
     assert DeletionRequest.objects.get().state == "done"
 
 
-def test_revoked_token_cannot_request_deletion(refresh):
-    revoke_session(refresh=refresh)
+def test_revoked_token_cannot_request_deletion(refresh_token):
+    revoke_session(refresh_token=refresh_token)
 
-    assert get_error(post_deletion(refresh)) == (401, "not_authenticated")
+    assert get_error(post_deletion(refresh_token)) == (401, "not_authenticated")
     assert not DeletionRequest.objects.exists()
 
 
@@ -84,9 +91,11 @@ def test_shared_test_data_covers_every_model_that_refers_to_a_user(
     assert related_labels - find_models_containing(user.id) == {"admin.LogEntry"}
 
 
-def test_only_the_request_refers_to_a_deleted_user(user, user_client, refresh, placement_date):
+def test_only_the_request_refers_to_a_deleted_user(
+    user, user_client, refresh_token, placement_date
+):
     share_all_data(user_client, placement_date)
-    post_deletion(refresh)
+    post_deletion(refresh_token)
 
     process_deletion_requests()
 
