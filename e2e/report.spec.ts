@@ -18,7 +18,7 @@ async function readWindowCounts(page: Page) {
   const rows = page.getByRole('listitem', { name: /^Days \d+/ });
   await rows.first().waitFor();
   const labels = await rows.evaluateAll((elements) => elements.map((row) => row.ariaLabel));
-  return labels.map((label) => label?.match(/\d+ bleeding.*not recorded/)?.[0]);
+  return labels.map((label) => label?.replace(/\s/g, ' ').match(/\d+ bleeding.*not recorded/)?.[0]);
 }
 
 async function openReport(app: AppDriver) {

@@ -1,11 +1,12 @@
 import { useEffect, useId, useState } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, LinearGradient, Stop, Svg } from 'react-native-svg';
 
 import { BASELINE_DAY_COUNT } from '@/domain/dayNumber';
 import { useAppTheme } from '@/theme/theme';
 
 import { Text } from '../ui/Text';
+import { useEntranceProgress } from '../ui/useEntranceProgress';
 
 const SIZES = {
   large: { diameter: 150, strokeWidth: 14, shortLabel: 'displayMedium', longLabel: 'displaySmall' },
@@ -20,22 +21,13 @@ const SIZES = {
 const MAX_SHORT_LABEL_LENGTH = 3;
 const FILL_DURATION_MS = 350;
 
-/** Returns a factor that grows from 0 to 1 once, or is 1 at once under reduced motion. */
 function useFillAnimation(): number {
-  const { scale } = useAppTheme().animation;
+  const progress = useEntranceProgress({ durationMs: FILL_DURATION_MS, useNativeDriver: false });
   const [factor, setFactor] = useState(0);
   useEffect(() => {
-    const value = new Animated.Value(0);
-    value.addListener((state) => setFactor(state.value));
-    const animation = Animated.timing(value, {
-      toValue: 1,
-      duration: FILL_DURATION_MS * scale,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: false,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [scale]);
+    const listenerId = progress.addListener(({ value }) => setFactor(value));
+    return () => progress.removeListener(listenerId);
+  }, [progress]);
   return factor;
 }
 
