@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { version } from '../app.json';
 import { dependencies } from '../package.json';
 
 const APP_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
@@ -88,4 +89,13 @@ test('the installed PDF library does not log the report HTML', () => {
   );
 
   expect(source).not.toMatch(/Log\.\w+\(.*\$\{?(options|htmlString)/);
+});
+
+test.each([
+  ['android/app/build.gradle', /versionName "(.+)"/g],
+  ['ios/Ebba.xcodeproj/project.pbxproj', /MARKETING_VERSION = (.+);/g],
+])('%s has the version of app.json', (projectPath, versionPattern) => {
+  const matches = [...readProjectFile(projectPath).matchAll(versionPattern)];
+
+  expect(new Set(matches.map((match) => match[1]))).toEqual(new Set([version]));
 });

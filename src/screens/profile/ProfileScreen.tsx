@@ -10,7 +10,7 @@ import { DeleteDataRow } from '@/screens/privacy/components/DeleteDataRow';
 import { StudySection } from '@/screens/privacy/components/StudySection';
 import { NotificationSection } from '@/screens/reminders/components/NotificationSection';
 
-import { version } from '../../../package.json';
+import { version } from '../../../app.json';
 import { AboutSection } from './components/AboutSection';
 import { ProfileCard } from './components/ProfileCard';
 import { SignOutRow } from './components/SignOutRow';
