@@ -1,6 +1,6 @@
-import type { CurrentTime, Reminder } from '@/domain/reminder';
+import type { Reminder } from '@/domain/reminder';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import { toLocalDateTime } from '@/domain/timeZone';
+import { type CurrentTime, toLocalDateTime } from '@/domain/timeZone';
 
 import { parseWallClock, type Phone } from './phone';
 

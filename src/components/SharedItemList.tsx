@@ -1,7 +1,7 @@
 import { mdiCalendarOutline, mdiCardAccountDetailsOutline, mdiWaterOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
-import type { Placement } from '@/domain/study';
+import type { Placement } from '@/domain/profile';
 import { useDateFormatter } from '@/hooks/useServices';
 
 import { DetailRow } from './ui/DetailRow';

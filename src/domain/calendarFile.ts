@@ -1,5 +1,6 @@
 import type { LocalDate } from './localDate';
-import { type CurrentTime, listNextDates, type Reminder, REPEAT_INTERVAL_MONTHS } from './reminder';
+import { listNextDates, type Reminder, REPEAT_INTERVAL_MONTHS } from './reminder';
+import type { CurrentTime } from './timeZone';
 
 const MAX_LINE_BYTE_COUNT = 75;
 const SHORTEST_MONTH_DAY_COUNT = 28;

@@ -105,6 +105,17 @@ export function listEntries(diary: Diary, range: DateRange): DiaryEntry[] {
   return listEntriesByMonth(diary, range).flat();
 }
 
+/** Returns the date and level, and nothing else, of each of `dates` that has an entry. */
+export function listDayLevels(
+  diary: Diary,
+  dates: readonly LocalDate[],
+): { date: LocalDate; level: Level }[] {
+  return dates.flatMap((date) => {
+    const entry = findEntry(diary, date);
+    return entry ? [{ date, level: entry.level }] : [];
+  });
+}
+
 export function countEntries(diary: Diary, range: DateRange): number {
   return listEntriesByMonth(diary, range).reduce((sum, entries) => sum + entries.length, 0);
 }

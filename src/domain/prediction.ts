@@ -1,7 +1,7 @@
 import { BASELINE_DAY_COUNT } from './dayNumber';
 import { countDays, type Diary, getBleedingSpottingCount } from './diary';
 import type { LocalDate } from './localDate';
-import type { DeviceType, Profile } from './profile';
+import { isSamePlacement, type Placement, type Profile } from './profile';
 import { type DiaryWindow, getWindow, getWindowNumber } from './windows';
 
 export const BLEEDING_PROFILES = [
@@ -24,9 +24,7 @@ export interface DayCountEstimate {
   upperBound: number;
 }
 
-export interface Prediction {
-  placementDate: LocalDate;
-  deviceType: DeviceType;
+export interface Prediction extends Placement {
   /** ISO 8601 instant of the unlock request. */
   requestedAt: string;
   algorithmVersion: string;
@@ -42,10 +40,7 @@ export function getActivePrediction(
   prediction: Prediction | null,
   profile: Profile | null,
 ): Prediction | null {
-  const isActive =
-    prediction?.placementDate === profile?.placementDate &&
-    prediction?.deviceType === profile?.deviceType;
-  return isActive ? prediction : null;
+  return prediction && isSamePlacement(profile, prediction) ? prediction : null;
 }
 
 export function listForecastWindows({ placementDate, estimates }: Prediction): ForecastWindow[] {

@@ -18,6 +18,19 @@ export interface PlacedProfile extends Profile {
   placementDate: LocalDate;
 }
 
+/** The profile values to which a prediction and a study participation belong. */
+export interface Placement {
+  placementDate: LocalDate;
+  deviceType: DeviceType;
+}
+
+export function isSamePlacement(
+  first: Profile | Placement | null,
+  second: Profile | Placement,
+): boolean {
+  return first?.placementDate === second.placementDate && first.deviceType === second.deviceType;
+}
+
 export function isPlaced(profile: Profile): profile is PlacedProfile {
   return profile.placementDate !== null;
 }

@@ -1,6 +1,6 @@
 import { type Diary, listAllEntries } from './diary';
 import type { LocalDate } from './localDate';
-import { getPlacementDateLimits, NICKNAME_MAX_LENGTH, type Profile } from './profile';
+import { getPlacementDateLimits, NICKNAME_MAX_LENGTH } from './profile';
 import { countCodePoints, normalizeSingleLine } from './text';
 
 export function findNicknameError(text: string) {
@@ -34,9 +34,4 @@ export function findPlacementDateError(
 export function countExcludedEntries(diary: Diary, placementDate: LocalDate | null): number {
   return listAllEntries(diary).filter(({ date }) => placementDate === null || date < placementDate)
     .length;
-}
-
-/** Returns whether the values differ to which a prediction and a study participation belong. */
-export function hasPlacementChanged(previous: Profile, next: Profile): boolean {
-  return previous.placementDate !== next.placementDate || previous.deviceType !== next.deviceType;
 }

@@ -1,5 +1,5 @@
 import { addMonths, type DateRange, getDayDifference, type LocalDate } from './localDate';
-import { type LocalDateTime, type LocalTime, toInstant } from './timeZone';
+import { type CurrentTime, type LocalDateTime, type LocalTime, toInstant } from './timeZone';
 
 export const REPEAT_RULES = ['none', 'm6', 'm12'] as const;
 export type RepeatRule = (typeof REPEAT_RULES)[number];
@@ -29,14 +29,6 @@ export interface Reminder extends Schedule {
   title: string;
   /** The suggestion from which the reminder was created. */
   suggestion?: SuggestionKind;
-}
-
-export interface CurrentTime {
-  /** Epoch milliseconds. */
-  now: number;
-  timeZone: string;
-  /** The date of `now` in `timeZone`. */
-  today: LocalDate;
 }
 
 export interface Occurrence extends LocalDateTime {

@@ -1,6 +1,5 @@
 import { isDateInRange, type LocalDate } from './localDate';
 import {
-  type CurrentTime,
   findNextDate,
   isFuture,
   type Reminder,
@@ -9,7 +8,7 @@ import {
   type RepeatRule,
 } from './reminder';
 import { countCodePoints, normalizeSingleLine } from './text';
-import type { LocalTime } from './timeZone';
+import type { CurrentTime, LocalTime } from './timeZone';
 
 export interface ReminderFormValues {
   title: string;

@@ -1,13 +1,13 @@
 import { addDays, addMonths, getLaterDate, type LocalDate } from './localDate';
 import { isPlaced, isSupportedDevice, type PlacedProfile, type Profile } from './profile';
 import {
-  type CurrentTime,
   findNextDate,
   type Reminder,
   type RepeatRule,
   type Schedule,
   type SuggestionKind,
 } from './reminder';
+import type { CurrentTime } from './timeZone';
 
 const DEFAULT_TIME = '09:00';
 const FIRST_CHECK_UP_DELAY_DAYS = 6 * 7;

@@ -1,8 +1,8 @@
 import { BASELINE_DAY_COUNT, getDateOfDay, getDayNumber } from './dayNumber';
-import { type Diary, findEntry, type Level } from './diary';
+import { type Diary, findEntry, type Level, listDayLevels } from './diary';
 import { getEligibility } from './eligibility';
 import { type DateRange, getEarlierDate, listDates, type LocalDate } from './localDate';
-import { type DeviceType, isPlaced, isSupportedDevice, type Profile } from './profile';
+import { isPlaced, isSupportedDevice, type Placement, type Profile } from './profile';
 
 export const STUDY_LAST_DAY = 270;
 
@@ -11,11 +11,6 @@ const SYNC_LAST_DAY = STUDY_LAST_DAY + 14;
 
 /** Change this with the wording of `study.consent` in the translations. */
 export const STUDY_CONSENT_VERSION = 'study-1';
-
-export interface Placement {
-  placementDate: LocalDate;
-  deviceType: DeviceType;
-}
 
 export interface Participation extends Placement {
   /** The server's instant of the join, once this phone has fetched it. */
@@ -32,10 +27,6 @@ export function getStudyRange(placementDate: LocalDate): DateRange {
     startDate: getDateOfDay(placementDate, BASELINE_DAY_COUNT),
     endDate: getDateOfDay(placementDate, STUDY_LAST_DAY),
   };
-}
-
-export function isSamePlacement(first: Profile | Placement | null, second: Placement): boolean {
-  return first?.placementDate === second.placementDate && first.deviceType === second.deviceType;
 }
 
 export function isStudyCompleted({ placementDate }: Placement, today: LocalDate): boolean {
@@ -74,17 +65,6 @@ export function listChangedDates(
   return listDates({ startDate, endDate: getEarlierDate(endDate, today) }).filter(
     (date) => findEntry(diary, date)?.level !== syncedLevels[date],
   );
-}
-
-/** Returns the date and level, and nothing else, of each of `dates` that has an entry. */
-export function listDayLevels(
-  diary: Diary,
-  dates: readonly LocalDate[],
-): { date: LocalDate; level: Level }[] {
-  return dates.flatMap((date) => {
-    const entry = findEntry(diary, date);
-    return entry ? [{ date, level: entry.level }] : [];
-  });
 }
 
 /** Records that `dates` need no upload while they stay as they are in `diary`. */

@@ -8,6 +8,14 @@ export interface LocalDateTime {
   time: LocalTime;
 }
 
+export interface CurrentTime {
+  /** Epoch milliseconds. */
+  now: number;
+  timeZone: string;
+  /** The date of `now` in `timeZone`. */
+  today: LocalDate;
+}
+
 export const MINUTE_MS = 60_000;
 
 export function isLocalTime(text: string): boolean {

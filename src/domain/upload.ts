@@ -1,6 +1,6 @@
 import type { Feedback } from './feedback';
 import type { LocalDate } from './localDate';
-import type { Placement } from './study';
+import type { Placement } from './profile';
 
 export const CONSENT_KINDS = ['prediction', 'study', 'feedback'] as const;
 export type ConsentKind = (typeof CONSENT_KINDS)[number];

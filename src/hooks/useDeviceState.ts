@@ -1,13 +1,18 @@
 import { useStore } from 'zustand';
 
 import type { LocalDate } from '@/domain/localDate';
-import { toLocalDateTime } from '@/domain/timeZone';
+import { type CurrentTime, toLocalDateTime } from '@/domain/timeZone';
 import type { DeviceState } from '@/store/deviceStore';
 
 import { useAppServices, useDateFormatter } from './useServices';
 
 export function useDeviceState<Selection>(selector: (state: DeviceState) => Selection): Selection {
   return useStore(useAppServices().deviceStore, selector);
+}
+
+/** Renders the calling component again at the start of each minute. */
+export function useCurrentTime(): CurrentTime {
+  return useDeviceState((state) => state);
 }
 
 /** Returns the local date, following midnight and time zone changes. */

@@ -2,21 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 
 import { createCalendarFile } from '@/domain/calendarFile';
 import {
-  type CurrentTime,
   partitionReminders,
   type Reminder,
   removeReminder,
   upsertReminder,
 } from '@/domain/reminder';
 
-import { useDeviceState } from './useDeviceState';
+import { useCurrentTime } from './useDeviceState';
 import { useUserSession } from './useServices';
 import { useUserData } from './useUserData';
-
-/** Renders the calling component again at the start of each minute. */
-export function useCurrentTime(): CurrentTime {
-  return useDeviceState((state) => state);
-}
 
 export function useReminders(): Reminder[] {
   return useUserData((data) => data.reminders);

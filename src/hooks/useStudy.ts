@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { findJoinObstacle, type Placement } from '@/domain/study';
+import type { Placement } from '@/domain/profile';
+import { findJoinObstacle } from '@/domain/study';
 import { getStudyStatus, type StudyStatus } from '@/services/uploads/sharingStatus';
 
 import { useAccount } from './useAccount';

@@ -9,10 +9,10 @@ import {
 } from '@/api/predictions';
 import { queryKeys } from '@/api/queryKeys';
 import { getBaselineRange } from '@/domain/dayNumber';
+import { listDayLevels } from '@/domain/diary';
 import { listDates } from '@/domain/localDate';
 import type { Prediction } from '@/domain/prediction';
 import { isPlaced } from '@/domain/profile';
-import { listDayLevels } from '@/domain/study';
 
 import type { UserContext } from './context';
 import type { UserSession } from './userSession';

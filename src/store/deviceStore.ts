@@ -1,32 +1,25 @@
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { LocalDate } from '@/domain/localDate';
-import { MINUTE_MS, toLocalDateTime } from '@/domain/timeZone';
+import { type CurrentTime, MINUTE_MS, toLocalDateTime } from '@/domain/timeZone';
 import type { Clock } from '@/platform/clock';
 import type { Dependencies } from '@/platform/dependencies';
 
-interface TimeState {
-  /** Epoch milliseconds, refreshed at the start of each minute and when the app resumes. */
-  now: number;
-  timeZone: string;
-  today: LocalDate;
-}
-
-export interface DeviceState extends TimeState {
+/** The time is refreshed at the start of each minute and when the app resumes. */
+export interface DeviceState extends CurrentTime {
   isOnline: boolean;
 }
 
 export type DeviceStore = StoreApi<DeviceState>;
 
-function readTimeState(clock: Clock): TimeState {
+function readCurrentTime(clock: Clock): CurrentTime {
   const now = clock.getNow();
   const timeZone = clock.getTimeZone();
   return { now, timeZone, today: toLocalDateTime(now, timeZone).date };
 }
 
 export function createDeviceStore(clock: Clock): DeviceStore {
-  return createStore<DeviceState>(() => ({ ...readTimeState(clock), isOnline: true }));
+  return createStore<DeviceState>(() => ({ ...readCurrentTime(clock), isOnline: true }));
 }
 
 /** Calls `listener` whenever the app returns to the foreground. Returns the unsubscribe function. */
@@ -47,10 +40,10 @@ export function trackDeviceState(
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function refreshTime(): void {
-    const timeState = readTimeState(clock);
-    store.setState(timeState);
+    const currentTime = readCurrentTime(clock);
+    store.setState(currentTime);
     clearTimeout(timer);
-    timer = setTimeout(refreshTime, MINUTE_MS - (timeState.now % MINUTE_MS));
+    timer = setTimeout(refreshTime, MINUTE_MS - (currentTime.now % MINUTE_MS));
   }
 
   refreshTime();

@@ -12,7 +12,8 @@ import {
   validateFormValues,
 } from '@/domain/reminderForm';
 import { getDefaultSchedule, listSuggestions } from '@/domain/reminderSuggestions';
-import { useCurrentTime, useReminders } from '@/hooks/useReminders';
+import { useCurrentTime } from '@/hooks/useDeviceState';
+import { useReminders } from '@/hooks/useReminders';
 import { useProfile } from '@/hooks/useUserData';
 
 import type { ReminderParamList } from './routes';

@@ -1,8 +1,7 @@
 import { shallow as isShallowEqual } from 'zustand/vanilla/shallow';
 
 import { type Diary, type DiaryEntry, findEntry, listAllEntries } from '@/domain/diary';
-import { isPlaced, type PlacedProfile, type Profile } from '@/domain/profile';
-import { hasPlacementChanged } from '@/domain/profileChange';
+import { isPlaced, isSamePlacement, type PlacedProfile, type Profile } from '@/domain/profile';
 import type { Reminder } from '@/domain/reminder';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { UserData } from '@/storage/userData';
@@ -88,7 +87,7 @@ function findPlacementConflict(
   backup: Profile,
 ): Conflict<PlacedProfile> | null {
   const areBothPlaced = phone !== null && isPlaced(phone) && isPlaced(backup);
-  return areBothPlaced && hasPlacementChanged(phone, backup) ? { phone, backup } : null;
+  return areBothPlaced && !isSamePlacement(phone, backup) ? { phone, backup } : null;
 }
 
 /** Ignores the time of a daily reminder that is switched off. */

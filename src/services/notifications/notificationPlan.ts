@@ -6,13 +6,12 @@ import { findEntry } from '@/domain/diary';
 import { addDays, DAY_MS, getLaterDate, listDates, type LocalDate } from '@/domain/localDate';
 import {
   compareDateTimes,
-  type CurrentTime,
   findPreviousDate,
   isFuture,
   listNextDates,
   type Reminder,
 } from '@/domain/reminder';
-import { type LocalDateTime, toInstant } from '@/domain/timeZone';
+import { type CurrentTime, type LocalDateTime, toInstant } from '@/domain/timeZone';
 import type { LocalNotification } from '@/platform/notifier';
 import type { UserData } from '@/storage/userData';
 

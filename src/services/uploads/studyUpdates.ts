@@ -1,11 +1,7 @@
 import type { Account } from '@/api/account';
 import type { LocalDate } from '@/domain/localDate';
-import {
-  isSamePlacement,
-  listChangedDates,
-  type Placement,
-  STUDY_CONSENT_VERSION,
-} from '@/domain/study';
+import { isSamePlacement, type Placement } from '@/domain/profile';
+import { listChangedDates, STUDY_CONSENT_VERSION } from '@/domain/study';
 import { hasConsentChange, type UploadMetadata } from '@/domain/upload';
 import type { UserData } from '@/storage/userData';
 

@@ -4,7 +4,7 @@ import { type Account, fetchAccount } from '@/api/account';
 import { ApiError, isTransientError } from '@/api/errors';
 import { queryKeys } from '@/api/queryKeys';
 import { type Feedback, FEEDBACK_CONSENT_VERSION } from '@/domain/feedback';
-import type { Placement } from '@/domain/study';
+import type { Placement } from '@/domain/profile';
 import {
   type ConsentKind,
   type DiscardableUpload,

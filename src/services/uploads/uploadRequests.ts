@@ -4,8 +4,7 @@ import { uploadDiary } from '@/api/diary';
 import { submitFeedback } from '@/api/feedback';
 import { queryKeys } from '@/api/queryKeys';
 import { joinStudy, withdrawFromStudy } from '@/api/study';
-import { type Diary, findEntry } from '@/domain/diary';
-import { listDayLevels } from '@/domain/study';
+import { type Diary, findEntry, listDayLevels } from '@/domain/diary';
 import {
   type FeedbackUpload,
   getConsentKind,

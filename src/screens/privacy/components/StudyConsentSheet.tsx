@@ -9,7 +9,8 @@ import { CheckboxRow } from '@/components/ui/ChoiceRows';
 import { TitledSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { getStudyRange, type Placement } from '@/domain/study';
+import type { Placement } from '@/domain/profile';
+import { getStudyRange } from '@/domain/study';
 import { useDateFormatter } from '@/hooks/useServices';
 import { useStudyJoin } from '@/hooks/useStudy';
 

@@ -14,8 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { showToast } from '@/components/ui/Toast';
 import type { LocalDate } from '@/domain/localDate';
-import type { Profile } from '@/domain/profile';
-import { hasPlacementChanged } from '@/domain/profileChange';
+import { isSamePlacement, type Profile } from '@/domain/profile';
 import { useIsStudyParticipant } from '@/hooks/useStudy';
 import { useActivePrediction, useProfile, useUserDataMutation } from '@/hooks/useUserData';
 
@@ -55,7 +54,7 @@ export function ProfileEditor({
     initialValues: { ...storedProfile, placementDate, isNotPlaced: placementDate === null },
     storedPlacementDate: storedProfile.placementDate,
     onSubmit: (profile) => {
-      if (hasPlacementChanged(storedProfile, profile) && (hasPrediction || isStudyParticipant)) {
+      if (!isSamePlacement(storedProfile, profile) && (hasPrediction || isStudyParticipant)) {
         setUnconfirmedProfile(profile);
       } else {
         saveProfile(profile);

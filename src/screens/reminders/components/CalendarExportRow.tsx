@@ -5,7 +5,8 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { findNextDate, type Reminder } from '@/domain/reminder';
-import { useCurrentTime, useShareCalendarFile } from '@/hooks/useReminders';
+import { useCurrentTime } from '@/hooks/useDeviceState';
+import { useShareCalendarFile } from '@/hooks/useReminders';
 import { useUserData } from '@/hooks/useUserData';
 
 interface CalendarExportRowProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { findPreviousDate, type Schedule, type SuggestionKind } from '@/domain/reminder';
 import { findReplacementDate } from '@/domain/reminderSuggestions';
-import { useCurrentTime } from '@/hooks/useReminders';
+import { useCurrentTime } from '@/hooks/useDeviceState';
 import { useDateFormatter } from '@/hooks/useServices';
 import { useProfile } from '@/hooks/useUserData';
 

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { listNextDates, type Schedule } from '@/domain/reminder';
-import { useCurrentTime } from '@/hooks/useReminders';
+import { useCurrentTime } from '@/hooks/useDeviceState';
 import { useDateFormatter } from '@/hooks/useServices';
 
 const PREVIEW_DATE_COUNT = 3;

@@ -13,7 +13,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { SuggestionKind } from '@/domain/reminder';
 import { listUnusedSuggestions } from '@/domain/reminderSuggestions';
-import { useCurrentTime, useReminders } from '@/hooks/useReminders';
+import { useCurrentTime } from '@/hooks/useDeviceState';
+import { useReminders } from '@/hooks/useReminders';
 import { useDateFormatter } from '@/hooks/useServices';
 import { useProfile } from '@/hooks/useUserData';
 
