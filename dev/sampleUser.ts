@@ -19,7 +19,7 @@ function getSampleLevel(dayNumber: number): Level {
   return cycleDay < bleedingDayCount + spottingDayCount || cycleDay === 17 ? 'spotting' : 'none';
 }
 
-export interface SampleOptions {
+interface SampleOptions {
   today: LocalDate;
   dayNumber: number;
   /** Days 1 to `entryCount` have an entry. */

@@ -16,7 +16,7 @@ import { trackDeviceState } from '@/store/deviceStore';
 import { createAppTheme } from '@/theme/theme';
 
 export function App({ dependencies }: { dependencies: Dependencies }) {
-  // The services live above the error boundary, so a crash interrupts no write.
+  // The services are created above the error boundary, so a crash interrupts no write.
   const [services] = useState(() => createAppServices(dependencies));
   const isDark = useColorScheme() === 'dark';
   const theme = useMemo(() => createAppTheme(isDark), [isDark]);

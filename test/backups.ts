@@ -9,7 +9,7 @@ import { EMPTY_USER_DATA, type UserData } from '@/storage/userData';
 
 import { createEntry, createPrediction, createProfile } from './factories';
 
-export const EXPORTED_AT = '2027-03-09T09:00:00.000Z';
+const EXPORTED_AT = '2027-03-09T09:00:00.000Z';
 
 export const REMINDER: Reminder = {
   id: 'check-up',

@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 
-import { type Phone, Refusal, USER } from './phone';
+import { type Phone, RouteError, USER } from './phone';
 
 /** Returns what the fake API holds for `userId`, or `undefined` after her deletion. */
 export function getServerRecords(phone: Phone, userId = USER.id) {
@@ -15,7 +15,7 @@ export function getServerLevels(phone: Phone) {
 /** Makes `route` answer with `status`. Returns the function that restores the route. */
 export function refuseRoute(phone: Phone, route: string, status: number) {
   const spy = jest.spyOn(phone.apiTransport.routes, route).mockImplementation(() => {
-    throw new Refusal(status, 'validation_error');
+    throw new RouteError(status, 'validation_error');
   });
   return () => spy.mockRestore();
 }

@@ -12,7 +12,7 @@ import { FakeNotifier } from './fakes/notifier';
 import { FakeStorage, FakeTokenStore } from './fakes/storage';
 import { FakeDateTimePicker, FakeVideoView } from './fakes/views';
 
-export { Refusal } from '../dev/fakeApi/types';
+export { RouteError } from '../dev/fakeApi/routeError';
 
 export const ACCESS_CODE = samples.accessCode.code;
 export const USER = { ...samples.accounts[0], password: samples.password };

@@ -27,7 +27,7 @@ export function createCurrentTime(wallClock: string, timeZone = 'Europe/Berlin')
 
 /** Returns the wall-clock time of each pending notification, soonest first. */
 export function listPendingTimes({ notifier, clock }: Phone) {
-  return notifier.listPending().map(({ instant }) => {
+  return notifier.listPendingNotifications().map(({ instant }) => {
     const { date, time } = toLocalDateTime(instant, clock.timeZone);
     return `${date} ${time}`;
   });

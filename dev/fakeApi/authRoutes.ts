@@ -3,7 +3,8 @@ import { v4 as createUuid } from 'uuid';
 import { normalizeAccessCode, normalizeEmail } from '@/domain/credentials';
 
 import samples from '../sample-accounts.json';
-import { type FakeRoutes, type FakeUser, Refusal, type Schemas } from './types';
+import { RouteError } from './routeError';
+import type { FakeRoutes, FakeUser, Schemas } from './types';
 import { createFakeTokens, createFakeUser, requireTokenOwner } from './users';
 
 function isValidCode({ code, country }: Schemas['CodeCheckRequest']): boolean {
@@ -21,10 +22,10 @@ export const authRoutes: FakeRoutes = {
 
   'POST /auth/signup': ({ body, users }) => {
     if (!isValidCode(body)) {
-      throw new Refusal(403, 'code_not_recognised');
+      throw new RouteError(403, 'code_not_recognised');
     }
     if (findUserByEmail(users, body.email)) {
-      throw new Refusal(409, 'email_taken');
+      throw new RouteError(409, 'email_taken');
     }
     const user = createFakeUser(createUuid(), normalizeEmail(body.email), body.password);
     users.push(user);
@@ -34,7 +35,7 @@ export const authRoutes: FakeRoutes = {
   'POST /auth/signin': ({ body, users }) => {
     const user = findUserByEmail(users, body.email);
     if (user?.password !== body.password) {
-      throw new Refusal(401, 'invalid_credentials');
+      throw new RouteError(401, 'invalid_credentials');
     }
     return createFakeTokens(user.records.id);
   },

@@ -7,12 +7,13 @@ import { authRoutes } from './authRoutes';
 import { contentRoutes } from './contentRoutes';
 import { predictionRoutes } from './predictionRoutes';
 import { privacyRoutes } from './privacyRoutes';
-import { type FakeRequest, type FakeRoutes, Refusal } from './types';
+import { RouteError } from './routeError';
+import type { FakeRequest, FakeRoutes } from './types';
 import { createFakeUser, requireTokenOwner } from './users';
 
 const DELAY_MS = 3000;
 
-export interface RecordedRequest {
+interface RecordedRequest {
   route: keyof FakeRoutes;
   body: unknown;
   query: FakeRequest<unknown>['query'];
@@ -84,14 +85,14 @@ export class FakeApi implements ApiTransport {
     const requireUser = () => requireTokenOwner(this.users, 'access', accessToken);
     try {
       if (this.mode === 'refuse') {
-        throw new Refusal(503, 'service_unavailable');
+        throw new RouteError(503, 'service_unavailable');
       }
       if (handler === undefined) {
-        throw new Refusal(404, 'not_found');
+        throw new RouteError(404, 'not_found');
       }
       return { status: 200, body: handler({ body, query, users: this.users, requireUser }) };
     } catch (error) {
-      if (!(error instanceof Refusal)) {
+      if (!(error instanceof RouteError)) {
         throw error;
       }
       const { status, code, message, fields } = error;

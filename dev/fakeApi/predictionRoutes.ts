@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
-import { type FakeRoutes, Refusal, type Schemas } from './types';
+import { RouteError } from './routeError';
+import type { FakeRoutes, Schemas } from './types';
 import { requireConsent } from './users';
 
 const FIXED_RESULT: Schemas['PredictionResult'] = {
@@ -17,7 +18,7 @@ export const predictionRoutes: FakeRoutes = {
     requireConsent(user, 'prediction');
     const { placement_date, device_type } = user.records;
     if (placement_date === null || device_type === null) {
-      throw new Refusal(403, 'not_eligible');
+      throw new RouteError(403, 'not_eligible');
     }
     user.records.prediction = {
       id: createUuid(),
@@ -35,7 +36,7 @@ export const predictionRoutes: FakeRoutes = {
   'GET /predictions/current': ({ requireUser }) => {
     const { records } = requireUser();
     if (records.prediction === null) {
-      throw new Refusal(404, 'not_found');
+      throw new RouteError(404, 'not_found');
     }
     records.prediction = { ...records.prediction, status: 'ready', result: FIXED_RESULT };
     return records.prediction;

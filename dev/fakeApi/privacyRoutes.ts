@@ -1,7 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 
 import { isDateCovered, listLatestConsents, recordConsent } from './consents';
-import { type FakeRoutes, type FakeUser, Refusal } from './types';
+import { RouteError } from './routeError';
+import type { FakeRoutes, FakeUser } from './types';
 import { createFakeTokens, requireConsent } from './users';
 
 const idempotencyKeysByUser = new WeakMap<FakeUser, string[]>();
@@ -55,7 +56,7 @@ export const privacyRoutes: FakeRoutes = {
     const user = requireUser();
     requireConsent(user, body.purpose);
     if (body.purpose === 'study' && !isParticipant(user)) {
-      throw new Refusal(409, 'not_participating');
+      throw new RouteError(409, 'not_participating');
     }
     const sentDates = [...body.deleted_dates, ...body.entries.map(({ date }) => date)];
     const keptEntries = user.records.diary_entries.filter(({ date }) =>

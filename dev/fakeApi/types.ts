@@ -15,17 +15,6 @@ export interface FakeRequest<Body> {
   requireUser: () => FakeUser;
 }
 
-/** Thrown by a route to answer with an error status. */
-export class Refusal extends Error {
-  constructor(
-    readonly status: number,
-    readonly code: Schemas['ErrorCode'],
-    readonly fields: Schemas['ApiError']['fields'] = {},
-  ) {
-    super(`The fake API refused the request with code ${code}`);
-  }
-}
-
 type JsonContent<Message> = Message extends { content: { 'application/json': infer Body } }
   ? Body
   : undefined;

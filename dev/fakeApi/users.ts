@@ -1,5 +1,6 @@
 import samples from '../sample-accounts.json';
-import { type FakeUser, Refusal, type Schemas } from './types';
+import { RouteError } from './routeError';
+import type { FakeUser, Schemas } from './types';
 
 export function createFakeUser(id: string, email: string, password: string): FakeUser {
   return {
@@ -34,13 +35,13 @@ export function requireTokenOwner(
 ): FakeUser {
   const user = users.find(({ records }) => createFakeTokens(records.id)[kind] === token);
   if (user === undefined) {
-    throw new Refusal(401, 'not_authenticated');
+    throw new RouteError(401, 'not_authenticated');
   }
   return user;
 }
 
 export function requireConsent({ records }: FakeUser, kind: Schemas['ConsentKind']): void {
   if (!records.consents.findLast((consent) => consent.kind === kind)?.granted) {
-    throw new Refusal(403, 'consent_required');
+    throw new RouteError(403, 'consent_required');
   }
 }

@@ -8,18 +8,20 @@ const DELIVERY_INTERVAL_MS = 1000;
 
 type PendingNotification = LocalNotification & { instant: number };
 
-function readPending(): PendingNotification[] {
+function readPendingNotifications(): PendingNotification[] {
   return JSON.parse(
     localStorage.getItem(PENDING_NOTIFICATIONS_KEY) ?? '[]',
   ) as PendingNotification[];
 }
 
-function writePending(notifications: PendingNotification[]): void {
+function writePendingNotifications(notifications: PendingNotification[]): void {
   localStorage.setItem(PENDING_NOTIFICATIONS_KEY, JSON.stringify(notifications));
 }
 
-function removePending(id: string): void {
-  writePending(readPending().filter((notification) => notification.id !== id));
+function removePendingNotification(id: string): void {
+  writePendingNotifications(
+    readPendingNotifications().filter((notification) => notification.id !== id),
+  );
 }
 
 /** Makes `AppState` report `active`, as a phone does on return from its settings. */
@@ -78,9 +80,11 @@ export function createBrowserNotifier(): Notifier {
   document.body.append(tray);
 
   setInterval(() => {
-    for (const notification of readPending().filter(({ instant }) => instant <= Date.now())) {
+    for (const notification of readPendingNotifications().filter(
+      ({ instant }) => instant <= Date.now(),
+    )) {
       const { id, target } = notification;
-      removePending(id);
+      removePendingNotification(id);
       if (readSettings().notificationPermission === 'granted') {
         tray.append(
           createNotificationElement(notification, () => pressDispatcher.dispatchPress(id, target)),
@@ -105,11 +109,11 @@ export function createBrowserNotifier(): Notifier {
     openSettings: () => showPermissionDialog('Notification settings').then(emitResumeEvent),
     createChannels: async () => undefined,
     async scheduleNotification(notification, instant) {
-      removePending(notification.id);
-      writePending([...readPending(), { ...notification, instant }]);
+      removePendingNotification(notification.id);
+      writePendingNotifications([...readPendingNotifications(), { ...notification, instant }]);
     },
-    listPendingIds: async () => readPending().map(({ id }) => id),
-    cancelNotification: async (id) => removePending(id),
+    listPendingIds: async () => readPendingNotifications().map(({ id }) => id),
+    cancelNotification: async (id) => removePendingNotification(id),
     async cancelAllNotifications() {
       localStorage.removeItem(PENDING_NOTIFICATIONS_KEY);
       tray.replaceChildren();

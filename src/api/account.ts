@@ -2,7 +2,7 @@ import type { HttpClient } from './client';
 import type { components } from './schema';
 
 export type Account = components['schemas']['Account'];
-export type AccountRecords = components['schemas']['AccountRecords'];
+type AccountRecords = components['schemas']['AccountRecords'];
 
 export async function fetchAccount(client: HttpClient): Promise<Account> {
   const response = await client.get<Account>('/me');

@@ -1,7 +1,7 @@
 import type { HttpClient } from './client';
 import type { components } from './schema';
 
-export type ConsentRequest = components['schemas']['ConsentRequest'];
+type ConsentRequest = components['schemas']['ConsentRequest'];
 
 /** Repeating a request with the same `id` records nothing new. */
 export async function recordConsent(client: HttpClient, consent: ConsentRequest): Promise<void> {

@@ -1,7 +1,7 @@
 import type { HttpClient } from './client';
 import type { components } from './schema';
 
-export type DiaryUpload = components['schemas']['DiaryUploadRequest'];
+type DiaryUpload = components['schemas']['DiaryUploadRequest'];
 
 export async function uploadDiary(client: HttpClient, upload: DiaryUpload): Promise<void> {
   await client.post('/diary/bulk', upload);

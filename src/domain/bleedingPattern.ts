@@ -15,8 +15,7 @@ export interface Bounds {
 }
 
 /** `intermediate` is the unnamed remainder: 3 to 5 episodes and at least 3 long free intervals. */
-export type PatternCategory =
-  'amenorrhoea' | 'infrequent' | 'intermediate' | 'irregular' | 'frequent';
+type PatternCategory = 'amenorrhoea' | 'infrequent' | 'intermediate' | 'irregular' | 'frequent';
 
 export interface BleedingPattern {
   episodeCount: Bounds;

@@ -1,5 +1,5 @@
 import { type DayCounts, getBleedingSpottingCount } from './diary';
-import type { Rectangle } from './hatch';
+import type { Rectangle } from './barPaths';
 import type { DayCountEstimate } from './prediction';
 import { getRecordedTotal, type TimelineWindow } from './timeline';
 
@@ -25,13 +25,13 @@ export interface BarLabel {
   text: string;
 }
 
-export interface RecordedBar {
+interface RecordedBar {
   bleeding: Rectangle | null;
   spotting: Rectangle | null;
   label: BarLabel;
 }
 
-export interface ForecastBar {
+interface ForecastBar {
   bar: Rectangle | null;
   /** SVG path of the likely range, with a cap at each end. */
   rangePath: string;

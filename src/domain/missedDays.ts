@@ -2,7 +2,7 @@ import { BASELINE_DAY_COUNT, getBaselineRange } from './dayNumber';
 import { type Diary, findEntry } from './diary';
 import { addDays, type DateRange, intersectRanges, listDates, type LocalDate } from './localDate';
 
-export const MAX_RUN_LENGTH = 14;
+const MAX_RUN_LENGTH = 14;
 
 /** `recent` is the 90 days before today; `baseline` is days 1 to 90. */
 export type BackfillScope = 'recent' | 'baseline';

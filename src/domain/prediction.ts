@@ -9,7 +9,7 @@ export const BLEEDING_PROFILES = [
   'P2_decreasing',
   'P3_irregular_persistent',
 ] as const;
-export type BleedingProfile = (typeof BLEEDING_PROFILES)[number];
+type BleedingProfile = (typeof BLEEDING_PROFILES)[number];
 
 export const FORECAST_WINDOW_COUNT = 6;
 export const LAST_FORECAST_DAY = 270;

@@ -2,7 +2,7 @@ import { addMonths, type DateRange, type LocalDate } from './localDate';
 
 export const DEVICE_TYPES = ['supported_a', 'supported_b', 'supported_c', 'other'] as const;
 export type DeviceType = (typeof DEVICE_TYPES)[number];
-export type SupportedDeviceType = Exclude<DeviceType, 'other'>;
+type SupportedDeviceType = Exclude<DeviceType, 'other'>;
 
 export const NICKNAME_MAX_LENGTH = 20;
 const PLACEMENT_MAX_AGE_MONTHS = 5 * 12;

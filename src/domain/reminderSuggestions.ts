@@ -13,7 +13,7 @@ const DEFAULT_TIME = '09:00';
 const FIRST_CHECK_UP_DELAY_DAYS = 6 * 7;
 const MAX_USE_YEARS = { supported_a: 8, supported_b: 5, supported_c: 3 };
 
-export interface Suggestion {
+interface Suggestion {
   kind: SuggestionKind;
   schedule: Schedule;
 }

@@ -33,7 +33,7 @@ export interface Report extends ReportMetadata {
   diary: Diary;
 }
 
-export interface ReportSummary {
+interface ReportSummary {
   counts: DayCounts;
   /** The first and the last window are cut to the days that they count. */
   windows: CountedWindow[];

@@ -4,7 +4,7 @@ import { addDays, type DateRange, isDateInRange, type LocalDate } from './localD
 export const RANGE_PRESETS = ['allDays', 'first90Days', 'last90Days'] as const;
 export type RangePreset = (typeof RANGE_PRESETS)[number];
 
-export interface RangeProblem {
+interface RangeFieldError {
   field: keyof DateRange;
   kind: 'outsideDiary' | 'endBeforeStart';
 }
@@ -26,7 +26,7 @@ export function getPresetRange(preset: RangePreset, diaryRange: DateRange): Date
   }
 }
 
-export function findRangeProblem(range: DateRange, diaryRange: DateRange): RangeProblem | null {
+export function findRangeError(range: DateRange, diaryRange: DateRange): RangeFieldError | null {
   for (const field of ['startDate', 'endDate'] as const) {
     if (!isDateInRange(range[field], diaryRange)) {
       return { field, kind: 'outsideDiary' };

@@ -4,7 +4,7 @@ import { getEligibility } from './eligibility';
 import { type DateRange, getEarlierDate, listDates, type LocalDate } from './localDate';
 import { isPlaced, isSupportedDevice, type Placement, type Profile } from './profile';
 
-export const STUDY_LAST_DAY = 270;
+const STUDY_LAST_DAY = 270;
 
 /** The server accepts changes for 14 more days, so that days recorded offline still arrive. */
 const SYNC_LAST_DAY = STUDY_LAST_DAY + 14;
@@ -19,7 +19,7 @@ export interface Participation extends Placement {
   syncedLevels: Readonly<Record<LocalDate, Level>>;
 }
 
-export type JoinObstacle = 'unsupportedDevice' | 'tooEarly' | 'tooLate' | 'tooFewEntries';
+export type IneligibilityReason = 'unsupportedDevice' | 'tooEarly' | 'tooLate' | 'tooFewEntries';
 
 /** Returns the dates of days 90 to 270. */
 export function getStudyRange(placementDate: LocalDate): DateRange {
@@ -34,11 +34,11 @@ export function isStudyCompleted({ placementDate }: Placement, today: LocalDate)
 }
 
 /** Returns why the user cannot join an open study on `today`, or `null` if she can. */
-export function findJoinObstacle(
+export function findIneligibilityReason(
   diary: Diary,
   profile: Profile,
   today: LocalDate,
-): JoinObstacle | null {
+): IneligibilityReason | null {
   if (!isSupportedDevice(profile.deviceType)) {
     return 'unsupportedDevice';
   }

@@ -66,8 +66,8 @@ export function hasConsentChange(uploads: readonly Upload[], consentKind: Consen
 }
 
 /**
- * Returns the first upload that has not failed. It never overtakes a change of its own consent:
- * a sync needs its join, and a late withdrawal would delete what was shared after it.
+ * Returns the first upload that has not failed. It skips one that follows a queued change of its
+ * consent: a sync needs its join, and a late withdrawal would delete what was shared after it.
  */
 export function findNextUpload(uploads: readonly Upload[]): Upload | undefined {
   return uploads.find(

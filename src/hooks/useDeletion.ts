@@ -9,7 +9,7 @@ export function useDataDeletion() {
   return useMutation({ mutationFn: () => sessionManager.deleteUserData() });
 }
 
-/** Returns how far the last deletion has come. It needs no signed-in user. */
+/** Returns the status of the last deletion. It needs no signed-in user. */
 export function useDeletionStatus() {
   const { accountDeletion } = useAppServices();
   const { requests } = accountDeletion;

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useAppServices } from './useServices';
 
-/** Sends waiting deletion requests, whether or not somebody is signed in. */
+/** Sends waiting deletion requests, whether or not a user is signed in. */
 export function useDeletionDelivery(): void {
   const { delivery } = useAppServices().accountDeletion.requests;
   useEffect(() => {

@@ -14,7 +14,7 @@ import { usePredictionRequestStatus } from './usePredictionDelivery';
 import { useUserSession } from './useServices';
 import { useActivePrediction, useDiary } from './useUserData';
 
-export type PredictionState =
+type PredictionState =
   | { status: 'unlocked'; prediction: Prediction }
   | { status: 'locked' | 'eligible' | 'pending' | 'failed'; eligibility: Eligibility };
 
@@ -50,13 +50,13 @@ export function usePredictionSummary(profile: PlacedProfile): string {
 }
 
 /** All attempts of one mounted consent sheet share an id, so a retry adds no consent record. */
-export function useUnlockMutation() {
+export function usePredictionUnlock() {
   const session = useUserSession();
   const [consentId] = useState(() => createUuid());
   return useMutation({ mutationFn: () => unlockPrediction(session, consentId) });
 }
 
-export function useRetryMutation() {
+export function usePredictionRetry() {
   const session = useUserSession();
   return useMutation({ mutationFn: () => retryPrediction(session) });
 }

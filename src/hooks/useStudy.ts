@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import type { Placement } from '@/domain/profile';
-import { findJoinObstacle } from '@/domain/study';
+import { findIneligibilityReason } from '@/domain/study';
 import { getStudyStatus, type StudyStatus } from '@/services/uploads/sharingStatus';
 
 import { useAccount } from './useAccount';
@@ -20,8 +20,8 @@ export function useStudyStatus(): StudyStatus {
   const participation = useUserData((data) => data.study);
   const uploads = useUploads();
   const today = useToday();
-  const joinObstacle = findJoinObstacle(useDiary(), useProfile(), today);
-  return getStudyStatus({ account, participation, uploads, joinObstacle, today });
+  const ineligibilityReason = findIneligibilityReason(useDiary(), useProfile(), today);
+  return getStudyStatus({ account, participation, uploads, ineligibilityReason, today });
 }
 
 export function useStudyJoin() {

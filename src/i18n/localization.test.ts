@@ -2,7 +2,7 @@ import { de } from './de';
 import { en } from './en';
 import { createLocalization } from './localization';
 
-function localize(...languageTags) {
+function createTestLocalization(...languageTags) {
   return createLocalization({ languageTags, uses24HourClock: false });
 }
 
@@ -23,7 +23,7 @@ test.each([
   [['fr-CH', 'de-CH', 'en-GB'], 'de'],
   [['sv-SE'], 'en'],
 ])('selects for %j the language %s', (languageTags, expected) => {
-  expect(localize(...languageTags).language).toBe(expected);
+  expect(createTestLocalization(...languageTags).language).toBe(expected);
 });
 
 test.each([
@@ -31,16 +31,18 @@ test.each([
   ['en-US', 'Tuesday, March 9, 2027'],
   ['de-DE', 'Dienstag, 9. März 2027'],
 ])('formats a date in %s', (languageTag, expected) => {
-  expect(localize(languageTag).dateFormatter.formatDate('2027-03-09', 'full')).toBe(expected);
+  expect(createTestLocalization(languageTag).dateFormatter.formatDate('2027-03-09', 'full')).toBe(
+    expected,
+  );
 });
 
 test.each([
   ['en-GB', 1],
   ['en-US', 0],
 ])('starts the week in %s on weekday %i', (languageTag, expected) => {
-  expect(localize(languageTag).dateFormatter.firstDayOfWeek).toBe(expected);
+  expect(createTestLocalization(languageTag).dateFormatter.firstDayOfWeek).toBe(expected);
 });
 
 test('follows the 12-hour clock of the phone', () => {
-  expect(localize('en-GB').dateFormatter.formatTime('14:05')).toBe('2:05 PM');
+  expect(createTestLocalization('en-GB').dateFormatter.formatTime('14:05')).toBe('2:05 PM');
 });

@@ -1,6 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
-export interface SocketSubscription {
+interface SocketSubscription {
   path: string;
   /** Sent as soon as the socket is open. */
   firstMessage: string;

@@ -20,7 +20,7 @@ import type { UserSession } from './userSession';
 /** Change this whenever the text of the consent sheet changes its meaning. */
 const CONSENT_TEXT_VERSION = '2027-01';
 
-export type RequestStatus = PredictionResponse['status'];
+type RequestStatus = PredictionResponse['status'];
 
 function parsePrediction({ result, ...response }: PredictionResponse): Prediction | null {
   return (

@@ -16,13 +16,13 @@ import {
   type UserSession,
 } from './userSession';
 
-export type SessionState =
+type SessionState =
   | { status: 'loading' }
   | { status: 'unreadable'; isAppOutdated: boolean }
   | { status: 'signedOut' }
   | { status: 'signedIn'; userSession: UserSession };
 
-/** Decides whose diary is open. */
+/** Opens and closes the `UserSession`, one transition at a time. */
 export class SessionManager {
   readonly state = createStore<SessionState>(() => ({ status: 'loading' }));
   private readonly transitionQueue = new SerialQueue();

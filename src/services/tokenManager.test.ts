@@ -1,4 +1,4 @@
-import { createPhone, listRequests, OTHER_USER, Refusal, USER } from '@test/phone';
+import { createPhone, listRequests, OTHER_USER, RouteError, USER } from '@test/phone';
 import { openSession } from '@test/session';
 
 import { fetchAccount } from '@/api/account';
@@ -37,7 +37,7 @@ test('requires a sign-in when the refresh token is refused', async () => {
 test('requires no sign-in when the refresh fails with a server error', async () => {
   const { phone, httpClient, tokenManager } = await openSessionWithTokens(EXPIRED_TOKENS);
   phone.apiTransport.routes['POST /auth/refresh'] = () => {
-    throw new Refusal(503, 'service_unavailable');
+    throw new RouteError(503, 'service_unavailable');
   };
 
   await Promise.allSettled([fetchAccount(httpClient)]);

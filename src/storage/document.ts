@@ -3,7 +3,7 @@ import * as v from '@badrap/valita';
 import type { KeyValueStorage } from '@/platform/keyValueStorage';
 
 /** Increase this with any change to a stored shape, and migrate in `decodeDocument`. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const envelopeSchema = v.object({ version: v.number(), data: v.unknown() });
 

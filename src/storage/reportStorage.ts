@@ -7,7 +7,7 @@ import type { KeyValueStorage } from '@/platform/keyValueStorage';
 
 import { encodeDocument, readDocument } from './document';
 import { diaryEntrySchema } from './schemas/diary';
-import { type SavedReportHeader, savedReportSchema } from './schemas/savedReport';
+import { type SavedReportHeader, savedReportHeaderSchema } from './schemas/savedReport';
 
 /** An entry takes at most 1.3 KB, so a chunk stays well below Android's row limit of 2 MB. */
 const MAX_CHUNK_ENTRY_COUNT = 500;
@@ -17,7 +17,7 @@ const chunkSchema = v.array(diaryEntrySchema);
 
 export interface SavedReportItem {
   id: string;
-  /** `null` if it is unreadable. The report is still listed, so that it never just disappears. */
+  /** `null` if it is unreadable. The report is still listed, so that it can be deleted. */
   header: SavedReportHeader | null;
 }
 
@@ -41,7 +41,7 @@ export class ReportStorage {
     const items = await Promise.all(
       ids.map(async (id) => ({
         id,
-        header: await this.readPart(id, HEADER_NAME, savedReportSchema).catch(() => null),
+        header: await this.readPart(id, HEADER_NAME, savedReportHeaderSchema).catch(() => null),
       })),
     );
     const getSaveTime = ({ header }: SavedReportItem) => (header ? Date.parse(header.savedAt) : 0);
@@ -50,7 +50,7 @@ export class ReportStorage {
 
   /** Rejects if any part is missing or unreadable. */
   async readReport(id: string): Promise<Report> {
-    const { metadata, chunkCount } = await this.readPart(id, HEADER_NAME, savedReportSchema);
+    const { metadata, chunkCount } = await this.readPart(id, HEADER_NAME, savedReportHeaderSchema);
     const chunks = await Promise.all(
       Array.from({ length: chunkCount }, (_, index) => this.readPart(id, index, chunkSchema)),
     );
@@ -60,7 +60,7 @@ export class ReportStorage {
   /** Writes all parts in one transaction. */
   writeReport(id: string, { diary, ...metadata }: Report, savedAt: string): Promise<void> {
     const chunks = splitIntoChunks(listAllEntries(diary), MAX_CHUNK_ENTRY_COUNT);
-    const header = savedReportSchema.parse({ savedAt, metadata, chunkCount: chunks.length });
+    const header = savedReportHeaderSchema.parse({ savedAt, metadata, chunkCount: chunks.length });
     return this.storage.setMany({
       [this.getKey(id, HEADER_NAME)]: encodeDocument(header),
       ...Object.fromEntries(

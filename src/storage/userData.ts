@@ -9,7 +9,7 @@ import { createEnumSchema, timestampSchema } from './schemas/primitives';
 import { profileSchema } from './schemas/profile';
 import { reminderSchema } from './schemas/reminder';
 import { settingsSchema } from './schemas/settings';
-import { studySchema } from './schemas/study';
+import { participationSchema } from './schemas/study';
 import { uploadSchema } from './schemas/upload';
 
 const diarySchema: v.Type<Diary> = v.record(v.array(diaryEntrySchema));
@@ -24,7 +24,7 @@ export const userDataSchema = v.object({
   settings: settingsSchema,
   dismissedPrompts: v.array(createEnumSchema(ONE_TIME_PROMPTS)),
   lastExportedAt: timestampSchema.nullable(),
-  study: studySchema.nullable(),
+  study: participationSchema.nullable(),
   uploads: v.array(uploadSchema),
 });
 

@@ -4,7 +4,7 @@ import { DefaultTheme, type MD3Theme, useTheme } from 'react-native-paper';
 import { darkColors, lightColors, type Palette } from './colors';
 import { fontFamilies, typography } from './typography';
 
-export type AppTheme = MD3Theme & { colors: Palette };
+type AppTheme = MD3Theme & { colors: Palette };
 
 export function createAppTheme(isDark: boolean): AppTheme {
   const palette = isDark ? darkColors : lightColors;

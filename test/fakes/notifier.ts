@@ -63,7 +63,7 @@ export class FakeNotifier implements Notifier {
   }
 
   /** Returns the pending notifications, soonest first. */
-  listPending() {
+  listPendingNotifications() {
     return [...this.pendingNotifications.values()].sort(
       (first, second) => first.instant - second.instant,
     );

@@ -5,7 +5,7 @@ import {
   buildRoundedRectanglePath,
   insetRectangle,
   type Rectangle,
-} from '@/domain/hatch';
+} from '@/domain/barPaths';
 import { MARK_BORDER_WIDTH } from '@/theme/dayStates';
 import { useAppTheme } from '@/theme/theme';
 

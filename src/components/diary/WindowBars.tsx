@@ -1,7 +1,7 @@
 import { G, Path, Svg, Text as SvgText } from 'react-native-svg';
 
 import { type BarLabel, type GraphSlot, layOutWindow } from '@/domain/graphLayout';
-import { buildRoundedRectanglePath, insetRectangle } from '@/domain/hatch';
+import { buildRoundedRectanglePath, insetRectangle } from '@/domain/barPaths';
 import type { TimelineWindow } from '@/domain/timeline';
 import { MARK_BORDER_WIDTH } from '@/theme/dayStates';
 import { useAppTheme } from '@/theme/theme';

@@ -11,7 +11,7 @@ interface DetailRowProps {
   caption: string;
 }
 
-/** One fact in a sheet. Unlike `ListRow`, it has no padding and no action. */
+/** Unlike `ListRow`, it has no padding and no action. */
 export function DetailRow({ icon, title, caption }: DetailRowProps) {
   const { hasLargeText } = useLayout();
   return (

@@ -59,7 +59,7 @@ export const report: typeof english = {
     deleteMessage: 'Dein Tagebuch und bereits geteilte Kopien bleiben unverändert.',
     deleteConfirmation: 'Bericht gelöscht',
   },
-  facts: {
+  headerFields: {
     nickname: 'Spitzname',
     placementDate: 'Datum der Einlage',
     device: 'Hormonspirale (IUS)',

@@ -56,7 +56,7 @@ export const report = {
     deleteMessage: 'Your diary and any copies that you have shared stay as they are.',
     deleteConfirmation: 'Report deleted',
   },
-  facts: {
+  headerFields: {
     nickname: 'Nickname',
     placementDate: 'Placement date',
     device: 'Hormonal coil (IUS)',

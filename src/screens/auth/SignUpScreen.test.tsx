@@ -4,7 +4,7 @@ import { REQUEST_TIMEOUT_MS } from '@/api/client';
 import { TERMS_VERSION } from '@/domain/legal';
 import { advanceTime, pressButton, pressControl } from '@test/app';
 import { enterCredentials, NEW_USER, renderWelcome, submitCode, submitSignUp } from '@test/auth';
-import { ACCESS_CODE, listRequests, Refusal, USER } from '@test/phone';
+import { ACCESS_CODE, listRequests, RouteError, USER } from '@test/phone';
 
 async function renderSignUp() {
   const phone = await renderWelcome();
@@ -80,12 +80,12 @@ test('refuses an existing address in another case', async () => {
 test.each([
   [
     /too easy to guess/,
-    new Refusal(400, 'validation_error', { password: ['password_too_common'] }),
+    new RouteError(400, 'validation_error', { password: ['password_too_common'] }),
   ],
-  [/Enter an address like/, new Refusal(400, 'validation_error', { email: ['invalid'] })],
-  [/Code not recognised/, new Refusal(403, 'code_not_recognised')],
-  [/Too many attempts/, new Refusal(429, 'throttled')],
-  [/server has a problem/, new Refusal(503, 'service_unavailable')],
+  [/Enter an address like/, new RouteError(400, 'validation_error', { email: ['invalid'] })],
+  [/Code not recognised/, new RouteError(403, 'code_not_recognised')],
+  [/Too many attempts/, new RouteError(429, 'throttled')],
+  [/server has a problem/, new RouteError(503, 'service_unavailable')],
 ])('explains a refusal with %s', async (expectedMessage, refusal) => {
   const phone = await renderSignUp();
   phone.apiTransport.routes['POST /auth/signup'] = () => {

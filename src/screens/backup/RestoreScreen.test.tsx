@@ -99,7 +99,7 @@ test('schedules a restored reminder at its local time without a restart', async 
 
   await pressButton('Restore backup');
 
-  expect(phone.notifier.listPending()[0].instant).toBe(
+  expect(phone.notifier.listPendingNotifications()[0].instant).toBe(
     parseWallClock('2027-08-31 09:00', 'America/Los_Angeles'),
   );
 });

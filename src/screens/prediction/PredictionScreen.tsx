@@ -10,7 +10,7 @@ import { useProfile } from '@/hooks/useUserData';
 
 import { EligibleView } from './components/EligibleView';
 import { FailedView } from './components/FailedView';
-import { LeadingCard } from './components/LeadingCard';
+import { StatusCard } from './components/StatusCard';
 import { LockedView } from './components/LockedView';
 import { PendingView } from './components/PendingView';
 import { UnlockedView } from './components/UnlockedView';
@@ -39,10 +39,7 @@ export function PredictionScreen() {
       {isPlaced(profile) ? (
         <PredictionStateView profile={profile} />
       ) : (
-        <LeadingCard
-          title={t('prediction.locked.title')}
-          message={t('prediction.locked.message')}
-        />
+        <StatusCard title={t('prediction.locked.title')} message={t('prediction.locked.message')} />
       )}
       <RowGroup>
         <MedicalHelpRow />

@@ -133,9 +133,9 @@ describe('sign-out', () => {
     const phone = await renderApp({ data: { reminders: [REMINDER] } });
 
     await signOutFromProfile();
-    expect(phone.notifier.listPending()).toHaveLength(0);
+    expect(phone.notifier.listPendingNotifications()).toHaveLength(0);
 
     await signInFromWelcome(USER);
-    expect(phone.notifier.listPending()).toHaveLength(1);
+    expect(phone.notifier.listPendingNotifications()).toHaveLength(1);
   });
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { translateErrors } from '@/components/formErrors';
 import type { LocalDate } from '@/domain/localDate';
 import { type DeviceType, NICKNAME_MAX_LENGTH, type Profile } from '@/domain/profile';
-import { findNicknameError, findPlacementDateError } from '@/domain/profileChange';
+import { findNicknameError, findPlacementDateError } from '@/domain/profileForm';
 import { normalizeSingleLine } from '@/domain/text';
 import { useToday } from '@/hooks/useDeviceState';
 

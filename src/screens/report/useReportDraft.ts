@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { DateRange } from '@/domain/localDate';
 import type { PlacedProfile } from '@/domain/profile';
 import { createReport } from '@/domain/report';
-import { findRangeProblem, getPresetRange, type RangePreset } from '@/domain/reportRange';
+import { findRangeError, getPresetRange, type RangePreset } from '@/domain/reportRange';
 import { useToday } from '@/hooks/useDeviceState';
 import { useActivePrediction, useDiary } from '@/hooks/useUserData';
 
@@ -21,7 +21,7 @@ export function useReportDraft(profile: PlacedProfile) {
     typeof rangeSelection === 'string'
       ? getPresetRange(rangeSelection, diaryRange)
       : rangeSelection;
-  const isRangeValid = findRangeProblem(range, diaryRange) === null;
+  const isRangeValid = findRangeError(range, diaryRange) === null;
   const prediction = includesPrediction ? activePrediction : null;
   const { startDate, endDate } = range;
   const report = useMemo(() => {

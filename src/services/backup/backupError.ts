@@ -1,4 +1,4 @@
-export type BackupErrorReason =
+type BackupErrorReason =
   | 'tooLarge'
   | 'empty'
   | 'notText'

@@ -1,7 +1,7 @@
 import * as v from '@badrap/valita';
 
 import { type DateRange, isDateInRange } from '@/domain/localDate';
-import { findNicknameError } from '@/domain/profileChange';
+import { findNicknameError } from '@/domain/profileForm';
 import { diaryEntrySchema } from '@/storage/schemas/diary';
 import { predictionSchema } from '@/storage/schemas/prediction';
 import { createEnumSchema, timestampSchema } from '@/storage/schemas/primitives';

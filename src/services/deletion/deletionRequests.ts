@@ -9,7 +9,7 @@ import { SerialQueue } from '@/storage/serialQueue';
 import type { AppContext } from '../context';
 import { RetryingTask } from '../retryingTask';
 
-export type DeletionRequestStatus = 'none' | 'waiting' | 'confirmed' | 'refused';
+type DeletionRequestStatus = 'none' | 'waiting' | 'confirmed' | 'refused';
 
 const credentialsSchema = v.array(v.object({ userId: v.string(), refresh: v.string() }));
 

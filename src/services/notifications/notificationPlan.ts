@@ -16,14 +16,14 @@ import type { LocalNotification } from '@/platform/notifier';
 import type { UserData } from '@/storage/userData';
 
 /** Android's limit. iOS keeps 64. */
-export const MAX_PENDING_COUNT = 50;
+const MAX_PENDING_COUNT = 50;
 const OCCURRENCES_PER_REMINDER = 3;
 const DAILY_REMINDER_DAY_COUNT = 14;
 const GEM_TIME = '10:00';
 
 export type PlannedNotification = LocalNotification & LocalDateTime;
 
-export interface PlanInput {
+interface PlanInput {
   data: Pick<UserData, 'diary' | 'profile' | 'reminders' | 'settings'>;
   gems: readonly Gem[];
   pendingIds: ReadonlySet<string>;

@@ -98,7 +98,7 @@ test('a reminder keeps its wall-clock time when the zone changes', async () => {
   phone.clock.timeZone = 'America/New_York';
   await advanceTime(60_000);
 
-  expect(phone.notifier.listPending()).toMatchObject([
+  expect(phone.notifier.listPendingNotifications()).toMatchObject([
     { instant: Date.parse('2027-06-10T13:00Z') },
   ]);
 });
@@ -144,7 +144,7 @@ test('replaces a full plan without exceeding the limit', async () => {
 
   await saveData(session, { settings: createSettings({ showsNotificationDetails: true }) });
 
-  expect(phone.notifier.listPending().map(({ title }) => title)).toEqual(
+  expect(phone.notifier.listPendingNotifications().map(({ title }) => title)).toEqual(
     Array(50).fill('Coil check'),
   );
 });
@@ -154,7 +154,7 @@ test('logging today cancels its daily reminder and schedules nothing', async () 
     reminders: TWO_REMINDERS,
     settings: createSettings({ isDailyReminderEnabled: true }),
   });
-  const [todaysNotification] = phone.notifier.listPending();
+  const [todaysNotification] = phone.notifier.listPendingNotifications();
   phone.notifier.scheduleNotification.mockClear();
 
   await saveData(session, { diary: createDiary({ '2027-03-10': 'spotting' }) });

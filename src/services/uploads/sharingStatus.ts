@@ -1,11 +1,11 @@
 import type { Account } from '@/api/account';
 import type { LocalDate } from '@/domain/localDate';
-import { isStudyCompleted, type JoinObstacle, type Participation } from '@/domain/study';
+import { isStudyCompleted, type IneligibilityReason, type Participation } from '@/domain/study';
 import { type ConsentKind, getConsentKind, hasWithdrawal, type Upload } from '@/domain/upload';
 
 import { findServerParticipation } from './studyUpdates';
 
-export type ConsentStatus =
+type ConsentStatus =
   | { state: 'notGiven' | 'waiting' | 'withdrawing' }
   | { state: 'granted' | 'withdrawn'; recordedAt: string; textVersion: string };
 
@@ -13,7 +13,7 @@ type ParticipantState = 'joined' | 'waiting' | 'failed' | 'completed' | 'otherPl
 type NonParticipantState = 'available' | 'withdrawing' | 'withdrawn' | 'unknown' | 'closed';
 
 export interface StudyStatus {
-  state: ParticipantState | NonParticipantState | JoinObstacle;
+  state: ParticipantState | NonParticipantState | IneligibilityReason;
   /** What the user can do next. */
   action: 'join' | 'withdraw' | null;
 }
@@ -41,18 +41,18 @@ export function getConsentStatus(
   };
 }
 
-interface StudyFacts {
+interface StudyStatusInput {
   /** `undefined` until this phone has fetched it once. */
   account: Account | undefined;
   participation: Participation | null;
   uploads: readonly Upload[];
-  joinObstacle: JoinObstacle | null;
+  ineligibilityReason: IneligibilityReason | null;
   today: LocalDate;
 }
 
 function getParticipantState(
   participation: Participation,
-  { uploads, today }: StudyFacts,
+  { uploads, today }: StudyStatusInput,
 ): ParticipantState {
   const studyUploads = uploads.filter((upload) => getConsentKind(upload) === 'study');
   if (isStudyCompleted(participation, today)) {
@@ -64,17 +64,17 @@ function getParticipantState(
   return studyUploads.length > 0 ? 'waiting' : 'joined';
 }
 
-export function getStudyStatus(facts: StudyFacts): StudyStatus {
-  const { account, participation, uploads, joinObstacle } = facts;
+export function getStudyStatus(input: StudyStatusInput): StudyStatus {
+  const { account, participation, uploads, ineligibilityReason } = input;
   if (participation !== null) {
-    return { state: getParticipantState(participation, facts), action: 'withdraw' };
+    return { state: getParticipantState(participation, input), action: 'withdraw' };
   }
-  const action = account?.study.is_open && joinObstacle === null ? 'join' : null;
+  const action = account?.study.is_open && ineligibilityReason === null ? 'join' : null;
   if (hasWithdrawal(uploads, 'study')) {
     return { state: 'withdrawing', action };
   }
   if (account === undefined) {
-    return { state: joinObstacle ?? 'unknown', action };
+    return { state: ineligibilityReason ?? 'unknown', action };
   }
   if (findServerParticipation(account) !== null) {
     return { state: 'otherPlacement', action: 'withdraw' };
@@ -82,5 +82,5 @@ export function getStudyStatus(facts: StudyFacts): StudyStatus {
   if (account.study.state === 'withdrawn') {
     return { state: 'withdrawn', action };
   }
-  return { state: account.study.is_open ? (joinObstacle ?? 'available') : 'closed', action };
+  return { state: account.study.is_open ? (ineligibilityReason ?? 'available') : 'closed', action };
 }

@@ -89,7 +89,7 @@ test('sends nothing for an edit that keeps the level', async () => {
   expect(listRequests(phone, SYNC_ROUTE)).toHaveLength(1);
 });
 
-test('holds back an entry that is dated after today', async () => {
+test('does not send an entry that is dated after today', async () => {
   const { phone, saveDay } = await createParticipantQueue();
 
   await saveDay('2027-04-09', 'spotting');
@@ -130,7 +130,7 @@ test('keeps the days that are merely absent on a new phone', async () => {
   expect(getServerLevels(phone)).toEqual({ '2027-04-01': 'bleeding', '2027-04-05': 'none' });
 });
 
-test('syncs the existing days once it learns of a join on another phone', async () => {
+test('syncs the existing days after fetching a join from another phone', async () => {
   const { phone, uploadQueue } = await createQueue({ entryCount: 90 });
   joinStudyOnServer(phone, PLACEMENT.placementDate);
 

@@ -23,7 +23,7 @@ import { queueFeedback, queueWithdrawal, removeUpload, setUploadFailed } from '.
 import { applyServerParticipation, queueStudyChanges, queueStudyJoin } from './studyUpdates';
 import { sendUpload } from './uploadRequests';
 
-function isRefusal(error: unknown): boolean {
+function isPermanentError(error: unknown): boolean {
   return error instanceof ApiError && error.status !== 401 && !isTransientError(error);
 }
 
@@ -59,20 +59,20 @@ export class UploadQueue {
   /** Calls with the same `id` result in one record on the server. */
   submitFeedback(id: string, { rating, text }: Feedback): Promise<void> {
     const metadata = { ...this.createMetadata(), id, textVersion: FEEDBACK_CONSENT_VERSION };
-    return this.updateAndSend((data) =>
+    return this.updateQueueAndSend((data) =>
       queueFeedback(data, { ...metadata, kind: 'feedback', rating, text }),
     );
   }
 
   joinStudy(placement: Placement): Promise<void> {
     const metadata = this.createMetadata();
-    return this.updateAndSend((data) => queueStudyJoin(data, placement, metadata));
+    return this.updateQueueAndSend((data) => queueStudyJoin(data, placement, metadata));
   }
 
   /** Takes effect on the phone at once. `textVersion` is that of the granted consent. */
   withdrawConsent(consentKind: ConsentKind, textVersion: string): Promise<void> {
     const metadata = this.createMetadata();
-    return this.updateAndSend((data) =>
+    return this.updateQueueAndSend((data) =>
       queueWithdrawal(data, { ...metadata, kind: 'withdrawal', consentKind, textVersion }),
     );
   }
@@ -87,7 +87,7 @@ export class UploadQueue {
   discardUpload(upload: DiscardableUpload): Promise<void> {
     return upload.kind === 'studyJoin'
       ? this.withdrawConsent('study', upload.textVersion)
-      : this.updateAndSend((data) => removeUpload(data, upload, data.diary));
+      : this.updateQueueAndSend((data) => removeUpload(data, upload, data.diary));
   }
 
   /** Rejects unless every queued withdrawal has reached the server. */
@@ -105,7 +105,7 @@ export class UploadQueue {
   refreshAccount(): Promise<Account> {
     return this.requestQueue.runTask(async () => {
       const account = await fetchAccount(this.context.httpClient);
-      await this.updateIfChanged((data) => applyServerParticipation(data, account));
+      await this.updateDataIfChanged((data) => applyServerParticipation(data, account));
       return account;
     });
   }
@@ -129,7 +129,7 @@ export class UploadQueue {
     if (dataStore.saved.getState().study !== null) {
       const { today } = deviceStore.getState();
       const metadata = this.createMetadata();
-      await this.updateIfChanged((data) => queueStudyChanges(data, today, metadata));
+      await this.updateDataIfChanged((data) => queueStudyChanges(data, today, metadata));
     }
   }
 
@@ -149,7 +149,7 @@ export class UploadQueue {
     try {
       await this.deliverUpload(upload);
     } catch (error) {
-      if (!isRefusal(error)) {
+      if (!isPermanentError(error)) {
         throw error;
       }
       await dataStore.updateData((data) => setUploadFailed(data, upload.id, true));
@@ -166,12 +166,12 @@ export class UploadQueue {
     this.invalidateAccount();
   }
 
-  private async updateAndSend(update: UserDataUpdate): Promise<void> {
+  private async updateQueueAndSend(update: UserDataUpdate): Promise<void> {
     await this.context.dataStore.updateData(update);
     void this.delivery.runImmediately();
   }
 
-  private async updateIfChanged(update: UserDataUpdate): Promise<void> {
+  private async updateDataIfChanged(update: UserDataUpdate): Promise<void> {
     const { dataStore } = this.context;
     if (Object.keys(update(dataStore.saved.getState())).length > 0) {
       await dataStore.updateData(update);

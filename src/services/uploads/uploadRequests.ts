@@ -18,7 +18,7 @@ import { getTimestamp } from '@/platform/clock';
 import type { UserContext } from '../context';
 import { findUpload } from './queueUpdates';
 
-async function sendWithConsent(
+async function sendUploadWithConsent(
   { httpClient, dataStore }: UserContext,
   upload: FeedbackUpload | StudyJoinUpload,
 ): Promise<void> {
@@ -83,7 +83,7 @@ export function sendUpload(context: UserContext, upload: Upload, diary: Diary): 
   switch (upload.kind) {
     case 'feedback':
     case 'studyJoin':
-      return sendWithConsent(context, upload);
+      return sendUploadWithConsent(context, upload);
     case 'studySync':
       return sendStudyDays(context, upload, diary);
     case 'withdrawal':

@@ -80,7 +80,7 @@ test('is followed by every day again when the user rejoins', async () => {
   expect(getServerRecords(phone).diary_entries).toHaveLength(6);
 });
 
-test('is not overtaken by a new consent after it has failed', async () => {
+test('blocks a new consent after it has failed', async () => {
   const { phone, uploadQueue } = await createParticipantQueue();
   refuseRoute(phone, 'POST /study/withdraw', 403);
   await uploadQueue.withdrawConsent('study', 'test');
@@ -104,7 +104,7 @@ test('replaces a discarded join, whose consent the server may hold', async () =>
 });
 
 describe('of the prediction consent', () => {
-  test('keeps a ready prediction and forgets the open request', async () => {
+  test('keeps a ready prediction and clears the open request', async () => {
     const prediction = createPrediction();
     const data = { prediction, predictionRequestId: 'open' };
     const { phone, uploadQueue } = await createQueue({ data });

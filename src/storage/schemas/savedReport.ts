@@ -16,11 +16,11 @@ const metadataSchema: v.Type<ReportMetadata> = v.object({
   checkAdviceDayCount: v.number().nullable(),
 });
 
-export const savedReportSchema = v.object({
+export const savedReportHeaderSchema = v.object({
   savedAt: timestampSchema,
   metadata: metadataSchema,
   /** Number of further documents, which hold the entries. */
   chunkCount: v.number(),
 });
 
-export type SavedReportHeader = v.Infer<typeof savedReportSchema>;
+export type SavedReportHeader = v.Infer<typeof savedReportHeaderSchema>;

@@ -11,7 +11,7 @@ export const placementShape = {
   deviceType: createEnumSchema(DEVICE_TYPES),
 };
 
-export const studySchema: v.Type<Participation> = v.object({
+export const participationSchema: v.Type<Participation> = v.object({
   ...placementShape,
   joinedAt: timestampSchema.optional(),
   syncedLevels: v.record(createEnumSchema(LEVELS)),

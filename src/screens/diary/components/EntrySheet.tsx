@@ -42,7 +42,7 @@ export function EntrySheet({ date, onClose }: EntrySheetProps) {
   const isEditable = isDateInRange(date, editableRange);
   const title = formatDate(date, 'full');
 
-  async function applyAndClose(update: DiaryUpdate, confirmation: string): Promise<void> {
+  async function updateDiaryAndClose(update: DiaryUpdate, confirmation: string): Promise<void> {
     if (await updateDiary(update)) {
       onClose();
       showToast(confirmation);
@@ -54,7 +54,7 @@ export function EntrySheet({ date, onClose }: EntrySheetProps) {
     validate: (values) => validateEntry(t, values),
     onSubmit: async ({ level, note }) => {
       if (level !== null) {
-        await applyAndClose(
+        await updateDiaryAndClose(
           (diary, updatedAt) =>
             upsertEntries(diary, [{ date, level, note: normalizeText(note), updatedAt }]),
           t('diary.entry.saved'),
@@ -77,7 +77,10 @@ export function EntrySheet({ date, onClose }: EntrySheetProps) {
           confirmLabel={t('diary.entry.delete')}
           isDestructive
           onConfirm={() =>
-            void applyAndClose((diary) => removeEntries(diary, [date]), t('diary.entry.deleted'))
+            void updateDiaryAndClose(
+              (diary) => removeEntries(diary, [date]),
+              t('diary.entry.deleted'),
+            )
           }
           onCancel={showForm}
         >

@@ -27,13 +27,18 @@ import type { DiaryUpdate } from '@/hooks/useDiaryMutation';
 import { useDateFormatter } from '@/hooks/useServices';
 import { spacing } from '@/theme/metrics';
 
-interface DiaryProps {
+interface BackfillProps {
   diary: Diary;
   placementDate: LocalDate;
   onUpdate: (update: DiaryUpdate) => void;
 }
 
-function MissedDayRow({ date, diary, placementDate, onUpdate }: DiaryProps & { date: LocalDate }) {
+function MissedDayRow({
+  date,
+  diary,
+  placementDate,
+  onUpdate,
+}: BackfillProps & { date: LocalDate }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const label = formatDate(date, 'weekdayDayMonth');
@@ -60,7 +65,7 @@ export function MissedRunCard({
   diary,
   placementDate,
   onUpdate,
-}: DiaryProps & { run: MissedRun }) {
+}: BackfillProps & { run: MissedRun }) {
   const { t } = useTranslation();
   // The entries of the run before "Same for all"; `null` while there is nothing to undo.
   const [undoEntries, setUndoEntries] = useState<DiaryEntry[] | null>(null);

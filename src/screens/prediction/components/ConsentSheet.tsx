@@ -12,7 +12,7 @@ import type { Eligibility } from '@/domain/eligibility';
 import { LAST_FORECAST_DAY } from '@/domain/prediction';
 import type { PlacedProfile } from '@/domain/profile';
 import { useIsOnline } from '@/hooks/useDeviceState';
-import { useUnlockMutation } from '@/hooks/usePrediction';
+import { usePredictionUnlock } from '@/hooks/usePrediction';
 import { useStudyStatus } from '@/hooks/useStudy';
 
 import { OfflineBanner } from './OfflineBanner';
@@ -27,7 +27,7 @@ export function ConsentSheet({ profile, eligibility, onClose }: ConsentSheetProp
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const study = useStudyStatus();
-  const unlock = useUnlockMutation();
+  const unlock = usePredictionUnlock();
   const [hasAgreed, setHasAgreed] = useState(false);
 
   // A request in flight cannot be cancelled, and only this sheet shows its failure.

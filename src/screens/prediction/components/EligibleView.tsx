@@ -9,7 +9,7 @@ import { useIsSignInRequired } from '@/hooks/useServices';
 
 import { BaselineRing } from './BaselineRing';
 import { ConsentSheet } from './ConsentSheet';
-import { LeadingCard } from './LeadingCard';
+import { StatusCard } from './StatusCard';
 
 interface EligibleViewProps {
   profile: PlacedProfile;
@@ -21,7 +21,7 @@ export function EligibleView({ profile, eligibility }: EligibleViewProps) {
   const isSignInRequired = useIsSignInRequired();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <LeadingCard
+    <StatusCard
       illustration={<BaselineRing dayNumber={eligibility.dayNumber} />}
       title={t('prediction.eligible.title')}
       message={t('prediction.eligible.message', { entryCount: eligibility.baselineEntryCount })}
@@ -38,6 +38,6 @@ export function EligibleView({ profile, eligibility }: EligibleViewProps) {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </LeadingCard>
+    </StatusCard>
   );
 }

@@ -5,14 +5,14 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { Card } from '@/components/ui/Card';
 import { MessageState } from '@/components/ui/MessageState';
 import { useIsOnline } from '@/hooks/useDeviceState';
-import { useRetryMutation } from '@/hooks/usePrediction';
+import { usePredictionRetry } from '@/hooks/usePrediction';
 
 import { OfflineBanner } from './OfflineBanner';
 
 export function FailedView() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const retry = useRetryMutation();
+  const retry = usePredictionRetry();
   return (
     <Card>
       <MessageState

@@ -10,7 +10,7 @@ import { Card, useCardContentWidth } from '@/components/ui/Card';
 import { CardTitle } from '@/components/ui/CardTitle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { buildRoundedRectanglePath } from '@/domain/hatch';
+import { buildRoundedRectanglePath } from '@/domain/barPaths';
 import { isDateInRange } from '@/domain/localDate';
 import { type DayCountEstimate, listForecastWindows, type Prediction } from '@/domain/prediction';
 import { WINDOW_LENGTH_DAYS } from '@/domain/windows';

@@ -17,7 +17,7 @@ import { useDateFormatter } from '@/hooks/useServices';
 import { useDiary } from '@/hooks/useUserData';
 
 import { BaselineRing } from './BaselineRing';
-import { LeadingCard } from './LeadingCard';
+import { StatusCard } from './StatusCard';
 
 interface ConditionRowProps {
   isMet: boolean;
@@ -71,7 +71,7 @@ export function LockedView({ profile, eligibility }: LockedViewProps) {
 
   return (
     <>
-      <LeadingCard
+      <StatusCard
         illustration={<BaselineRing dayNumber={dayNumber} />}
         title={t('prediction.locked.title')}
         message={t('prediction.locked.message')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { useUploads } from '@/hooks/useUploads';
 
-/** Warns before a sign-out, which holds back every queued upload, withdrawals included. */
+/** Warns before a sign-out, which suspends every queued upload, withdrawals included. */
 export function UnsentUploadsBanner() {
   const { t } = useTranslation();
   const count = useUploads().length;

@@ -17,7 +17,7 @@ import {
   getPlacementDateLimits,
   NICKNAME_MAX_LENGTH,
 } from '@/domain/profile';
-import { countExcludedEntries } from '@/domain/profileChange';
+import { countExcludedEntries } from '@/domain/profileForm';
 import { useToday } from '@/hooks/useDeviceState';
 import { useDateFormatter } from '@/hooks/useServices';
 import { useDiary, useUserData } from '@/hooks/useUserData';

@@ -43,7 +43,9 @@ test('switching details off replaces the title of a pending notification', async
 
   await setSwitch('Show details in notifications', false);
 
-  expect(phone.notifier.listPending()).toMatchObject([{ title: 'You have a reminder' }]);
+  expect(phone.notifier.listPendingNotifications()).toMatchObject([
+    { title: 'You have a reminder' },
+  ]);
 });
 
 test.each(['Gem notifications', 'Daily diary reminder'])(

@@ -10,7 +10,7 @@ import { DAY_STATES, type DayCounts } from '@/domain/diary';
 import type { Report } from '@/domain/report';
 import { useLayout } from '@/hooks/useLayout';
 import { useAppServices } from '@/hooks/useServices';
-import { listReportFacts } from '@/services/report/wording';
+import { listHeaderFields } from '@/services/report/reportText';
 import { radii, spacing } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
 
@@ -35,7 +35,7 @@ export function PreviewHeader({ report }: { report: Report }) {
         </Column>
       </Row>
       <Row gap="sm" wrap style={styles.grid}>
-        {listReportFacts(report, localization).map(({ label, value }) => (
+        {listHeaderFields(report, localization).map(({ label, value }) => (
           <Column key={label} accessible style={cellStyle}>
             <Caption>{label}</Caption>
             <Text variant="labelMedium">{value}</Text>

@@ -12,7 +12,7 @@ import type { ReferencePeriod } from '@/domain/referencePeriods';
 import type { Report } from '@/domain/report';
 import { useDateFormatter } from '@/hooks/useServices';
 import { formatDayRange, formatEstimate } from '@/i18n/windowText';
-import { describePattern, formatBounds, formatDayCountBounds } from '@/services/report/wording';
+import { describePattern, formatBounds, formatDayCountBounds } from '@/services/report/reportText';
 
 const INITIAL_ITEM_COUNT = 4;
 const ITEM_COUNT_INCREMENT = 50;

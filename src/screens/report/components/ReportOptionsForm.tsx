@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Column, Row } from '@/components/ui/Stack';
-import { findRangeProblem, RANGE_PRESETS } from '@/domain/reportRange';
+import { findRangeError, RANGE_PRESETS } from '@/domain/reportRange';
 
 import type { ReportDraft } from '../useReportDraft';
 
@@ -38,7 +38,7 @@ function RangeChips({ range, rangeSelection, setRangeSelection }: ReportDraft) {
 
 function RangeFields({ range, diaryRange, setRangeSelection }: ReportDraft) {
   const { t } = useTranslation();
-  const problem = findRangeProblem(range, diaryRange);
+  const error = findRangeError(range, diaryRange);
   return (
     <Row gap="sm" wrap style={styles.fields}>
       {(['startDate', 'endDate'] as const).map((field) => (
@@ -48,7 +48,7 @@ function RangeFields({ range, diaryRange, setRangeSelection }: ReportDraft) {
             value={range[field]}
             dateStyle="medium"
             limits={diaryRange}
-            error={problem?.field === field ? t(`report.options.${problem.kind}`) : undefined}
+            error={error?.field === field ? t(`report.options.${error.kind}`) : undefined}
             onChange={(date) => setRangeSelection({ ...range, [field]: date })}
           />
         </Column>

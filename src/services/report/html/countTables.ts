@@ -6,7 +6,7 @@ import type { CountedWindow, DiaryWindow } from '@/domain/windows';
 import type { Localization } from '@/i18n/localization';
 import { formatDayRange } from '@/i18n/windowText';
 
-import { describePattern, formatBounds, formatDayCountBounds } from '../wording';
+import { describePattern, formatBounds, formatDayCountBounds } from '../reportText';
 import { type Content, html, type Markup } from './markup';
 import { type Column, renderSections, renderTable } from './table';
 

@@ -4,7 +4,7 @@ import type { Localization } from '@/i18n/localization';
 import { lightColors } from '@/theme/colors';
 import { logo } from '@/theme/logo';
 
-import { listReportFacts } from '../wording';
+import { listHeaderFields } from '../reportText';
 import { renderReferencePeriods, renderWindowTable } from './countTables';
 import { renderDayGrid } from './dayGrid';
 import { renderLabelledMark, renderMarkDefinitions } from './dayMarks';
@@ -33,15 +33,15 @@ function renderHeader({ range }: Report, { t, dateFormatter }: Localization): Ma
   </header>`;
 }
 
-function renderFacts(report: Report, localization: Localization): Markup {
-  const facts = listReportFacts(report, localization).map(
+function renderHeaderFields(report: Report, localization: Localization): Markup {
+  const fields = listHeaderFields(report, localization).map(
     ({ label, value }) =>
       html`<div>
         <dt>${label}</dt>
         <dd class="user-text">${value}</dd>
       </div>`,
   );
-  return html`<dl>${facts}</dl>`;
+  return html`<dl>${fields}</dl>`;
 }
 
 function renderTotals(counts: DayCounts, { t }: Localization): Markup {
@@ -64,7 +64,7 @@ export function buildReportHtml(report: Report, localization: Localization): str
   const sections = [
     renderMarkDefinitions(),
     renderHeader(report, localization),
-    renderFacts(report, localization),
+    renderHeaderFields(report, localization),
     renderTotals(counts, localization),
     renderGraph(graphTimeline, localization),
     renderReferencePeriods(referencePeriods, localization),

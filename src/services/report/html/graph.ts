@@ -6,7 +6,7 @@ import {
   hasTwoBars,
   listGridDayCounts,
 } from '@/domain/graphLayout';
-import type { Rectangle } from '@/domain/hatch';
+import type { Rectangle } from '@/domain/barPaths';
 import { getRecordedTotal, type TimelineWindow } from '@/domain/timeline';
 import type { DateFormatter } from '@/i18n/dateFormatter';
 import type { Localization } from '@/i18n/localization';

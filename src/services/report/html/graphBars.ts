@@ -4,7 +4,7 @@ import {
   buildRoundedRectanglePath,
   insetRectangle,
   type Rectangle,
-} from '@/domain/hatch';
+} from '@/domain/barPaths';
 import type { TimelineWindow } from '@/domain/timeline';
 import { WINDOW_LENGTH_DAYS } from '@/domain/windows';
 import { lightColors as colors } from '@/theme/colors';

@@ -6,14 +6,14 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/theme/metrics';
 
-interface LeadingCardProps {
+interface StatusCardProps {
   illustration?: ReactNode;
   title: string;
   message: string;
   children?: ReactNode;
 }
 
-export function LeadingCard({ illustration, title, message, children }: LeadingCardProps) {
+export function StatusCard({ illustration, title, message, children }: StatusCardProps) {
   return (
     <Card style={styles.card}>
       <Column gap="md" style={styles.summary}>

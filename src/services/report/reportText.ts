@@ -5,27 +5,30 @@ import { getRangeLength } from '@/domain/localDate';
 import { getCoveredDays, type Report } from '@/domain/report';
 import type { Localization } from '@/i18n/localization';
 
-export interface LabelledValue {
+interface HeaderField {
   label: string;
   value: string;
 }
 
 /** Returns who and what the report is about, for the preview and the PDF. */
-export function listReportFacts(
+export function listHeaderFields(
   report: Report,
   { t, dateFormatter }: Localization,
-): LabelledValue[] {
+): HeaderField[] {
   const { nickname, placementDate, deviceType } = report.profile;
   const { firstDayNumber, lastDayNumber } = getCoveredDays(report);
   const dayCount = t('common.dayCount', { count: getRangeLength(report.range) });
   return [
-    { label: t('report.facts.nickname'), value: nickname },
+    { label: t('report.headerFields.nickname'), value: nickname },
     {
-      label: t('report.facts.placementDate'),
+      label: t('report.headerFields.placementDate'),
       value: dateFormatter.formatDate(placementDate, 'long'),
     },
-    { label: t('report.facts.device'), value: t(`common.deviceTypes.${deviceType}`) },
-    { label: t('report.facts.days'), value: `${firstDayNumber}–${lastDayNumber} (${dayCount})` },
+    { label: t('report.headerFields.device'), value: t(`common.deviceTypes.${deviceType}`) },
+    {
+      label: t('report.headerFields.days'),
+      value: `${firstDayNumber}–${lastDayNumber} (${dayCount})`,
+    },
   ];
 }
 

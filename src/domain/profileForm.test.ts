@@ -1,6 +1,6 @@
 import { createDiary } from '@test/factories';
 
-import { countExcludedEntries, findPlacementDateError } from './profileChange';
+import { countExcludedEntries, findPlacementDateError } from './profileForm';
 
 const TODAY = '2027-03-10';
 
