@@ -85,6 +85,11 @@ export async function enterText(label: string, text: string) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
+export async function setSwitch(label: string, value: boolean) {
+  await act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', value));
+  await flushUpdates();
+}
+
 /** Opens the date or time field `label` and confirms `value`, as `yyyy-MM-dd` or `HH:mm`. */
 export async function pickValue(label: string, value: string) {
   await pressButton(new RegExp(`^${label},`));

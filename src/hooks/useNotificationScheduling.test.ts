@@ -4,12 +4,13 @@ import { getContentQueryOptions } from '@/services/contentQueries';
 import { createPersistOptions } from '@/services/queryCache';
 import { UserStorage } from '@/storage/userStorage';
 import { advanceTime, launchApp, restartApp } from '@test/app';
+import { createGem, serveContent } from '@test/content';
 import { createPhone } from '@test/phone';
 import { createSettings, listPendingTimes } from '@test/reminders';
 import { openSession } from '@test/session';
 
 async function cacheGems(phone, gems) {
-  phone.apiTransport.routes['GET /content/gems'] = () => gems;
+  serveContent(phone, 'gems', gems);
   const session = await openSession(phone);
   const { queryClient } = session;
   await queryClient.prefetchQuery(getContentQueryOptions(session, 'gems'));
@@ -30,7 +31,7 @@ test('a slow cache read at launch cancels no Gem notification', async () => {
     dayNumber: 34,
     data: { settings: createSettings({ areGemNotificationsEnabled: true }) },
   });
-  await cacheGems(phone, [{ id: 1, publish_day: 35, title: 'Tip', body: 'Text', source: '' }]);
+  await cacheGems(phone, [createGem(35)]);
   await launchApp(phone);
   delayCacheReads(2000);
 

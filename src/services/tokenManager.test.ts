@@ -1,4 +1,5 @@
-import { createPhone, listRequests, OTHER_USER, RouteError, USER } from '@test/phone';
+import { refuseRoute } from '@test/fakeServer';
+import { createPhone, listRequests, OTHER_USER, USER } from '@test/phone';
 import { openSession } from '@test/session';
 
 import { fetchAccount } from '@/api/account';
@@ -36,9 +37,7 @@ test('requires a sign-in when the refresh token is refused', async () => {
 
 test('requires no sign-in when the refresh fails with a server error', async () => {
   const { phone, httpClient, tokenManager } = await openSessionWithTokens(EXPIRED_TOKENS);
-  phone.apiTransport.routes['POST /auth/refresh'] = () => {
-    throw new RouteError(503, 'service_unavailable');
-  };
+  refuseRoute(phone, 'POST /auth/refresh', 503);
 
   await Promise.allSettled([fetchAccount(httpClient)]);
 

@@ -1,4 +1,5 @@
 import { createEntry } from '@test/factories';
+import { delayNextWrite } from '@test/faults';
 import { createPhone, readStoredData } from '@test/phone';
 import { openSession } from '@test/session';
 
@@ -14,14 +15,6 @@ function saveEntry({ dataStore }, date, level, note = '') {
 
 async function readStoredEntries(phone) {
   return listAllEntries((await readStoredData(phone)).diary);
-}
-
-function delayNextWrite({ storage }, delayMs) {
-  const setMany = storage.setMany.bind(storage);
-  jest.spyOn(storage, 'setMany').mockImplementationOnce(async (entries) => {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
-    await setMany(entries);
-  });
 }
 
 test('stores overlapping updates in their order although the first write is slow', async () => {
@@ -96,8 +89,8 @@ test('finishes a pending write before signing out', async () => {
   delayNextWrite(phone, 300);
 
   saveEntry(session, '2027-03-08', 'spotting');
-  session.sessionManager.endSession();
+  const entriesAtSignOut = session.sessionManager.endSession().then(() => readStoredEntries(phone));
   await jest.advanceTimersByTimeAsync(300);
 
-  expect(await readStoredEntries(phone)).toHaveLength(1);
+  expect(await entriesAtSignOut).toHaveLength(1);
 });

@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { enterText, launchApp, pickValue, pressButton, pressControl, renderApp } from '@test/app';
+import { getServerRecords } from '@test/fakeServer';
 import { createPhone, readStoredData } from '@test/phone';
+import { describePlatform } from '@test/platform';
 
 const NEW_USER_OPTIONS = { now: '2027-03-10 12:00', data: { profile: null } };
 
@@ -159,7 +161,7 @@ test('keeps the answer when going back', async () => {
   expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Livia');
 });
 
-if (Platform.OS === 'android') {
+describePlatform('android', () => {
   test('goes one step back on the hardware back button', async () => {
     await renderApp(NEW_USER_OPTIONS);
     await submitNickname();
@@ -169,11 +171,11 @@ if (Platform.OS === 'android') {
 
     expect(screen.getByText('When was your coil placed?')).toBeOnTheScreen();
   });
-}
+});
 
 test('preselects the values that the server holds, at any age', async () => {
   const phone = await createPhone(NEW_USER_OPTIONS);
-  Object.assign(phone.apiTransport.users[0].records, {
+  Object.assign(getServerRecords(phone), {
     placement_date: '2021-06-01',
     device_type: 'supported_a',
   });

@@ -14,14 +14,7 @@ import {
 import { signInFromWelcome, signOutFromProfile } from '@test/auth';
 import { createProfile } from '@test/factories';
 import { createPhone, listRequests, OTHER_USER, USER } from '@test/phone';
-
-const REMINDER = {
-  id: 'check-up',
-  title: 'Check-up',
-  firstDueDate: '2027-06-10',
-  time: '09:00',
-  repeat: 'none',
-};
+import { createReminder } from '@test/reminders';
 
 const QUEUED_FEEDBACK = {
   id: 'feedback',
@@ -130,7 +123,7 @@ describe('sign-out', () => {
   });
 
   test('pauses reminders until the next sign-in', async () => {
-    const phone = await renderApp({ data: { reminders: [REMINDER] } });
+    const phone = await renderApp({ data: { reminders: [createReminder()] } });
 
     await signOutFromProfile();
     expect(phone.notifier.listPendingNotifications()).toHaveLength(0);

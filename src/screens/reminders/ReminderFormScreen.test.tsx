@@ -73,16 +73,28 @@ test('closes without waiting for scheduling', async () => {
   expect(screen.getByText('Upcoming')).toBeOnTheScreen();
 });
 
-test('keeps the form when storage rejects the reminder, and saves on the next attempt', async () => {
-  const phone = await openNewForm('Scan');
-  const setMany = jest.spyOn(phone.storage, 'setMany').mockRejectedValue(new Error('disk full'));
-  await pressButton('Save');
-  expect(screen.getByText(/could not save this on your phone/)).toBeOnTheScreen();
+describe('a reminder that storage rejects', () => {
+  async function saveWithFailingWrite() {
+    const phone = await openNewForm('Scan');
+    const setMany = jest.spyOn(phone.storage, 'setMany').mockRejectedValue(new Error('disk full'));
+    await pressButton('Save');
+    setMany.mockRestore();
+    return phone;
+  }
 
-  setMany.mockRestore();
-  await pressButton('Save');
+  test('is reported', async () => {
+    await saveWithFailingWrite();
 
-  expect(await readReminders(phone)).toMatchObject([{ title: 'Scan' }]);
+    expect(screen.getByText(/could not save this on your phone/)).toBeOnTheScreen();
+  });
+
+  test('is stored on the next attempt', async () => {
+    const phone = await saveWithFailingWrite();
+
+    await pressButton('Save');
+
+    expect(await readReminders(phone)).toMatchObject([{ title: 'Scan' }]);
+  });
 });
 
 test('asks before discarding typed text', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { upsertEntries } from '@/domain/diary';
 import type { UserData } from '@/storage/userData';
@@ -12,6 +12,7 @@ import {
   renderApp,
   restartApp,
   setOnline,
+  setSwitch,
 } from '@test/app';
 import { createEntry, createPrediction, createProfile } from '@test/factories';
 import { type Phone, readStoredData, USER } from '@test/phone';
@@ -32,10 +33,6 @@ async function renderReport({ now = '2027-04-05 08:00', ...data } = {}) {
   const phone = await renderApp({ now, data: { profile: createProfile(), diary: DIARY, ...data } });
   await openReport();
   return phone;
-}
-
-async function setSwitch(name: string, value: boolean) {
-  await act(async () => fireEvent(screen.getByLabelText(name), 'valueChange', value));
 }
 
 /** Presses Share and returns the text of the attachment. */

@@ -2,6 +2,7 @@ import { createAppServices } from '@/services/appServices';
 import { StorageWriteError } from '@/store/userDataStore';
 import { createProfile } from '@test/factories';
 import { getServerRecords, loseNextResponse, refuseRoute } from '@test/fakeServer';
+import { delayNextWrite, replaceCall } from '@test/faults';
 import { createPhone, listRequests, OTHER_USER, readStoredData, USER } from '@test/phone';
 
 import { createFakeTokens } from '../../../dev/fakeApi/users';
@@ -36,14 +37,6 @@ function serializePhoneData({ storage, tokenStore }) {
   return JSON.stringify([...storage.values, ...tokenStore.values]);
 }
 
-/** Replaces the call with index `callIndex` of `target[methodName]` with `replacement`. */
-function replaceCall(target, methodName: string, callIndex: number, replacement) {
-  const original = target[methodName].bind(target);
-  let callCount = 0;
-  target[methodName] = (...parameters) =>
-    callCount++ === callIndex ? replacement() : original(...parameters);
-}
-
 test('leaves nothing of the user in storage or the keychain', async () => {
   const { phone, sessionManager, deleteUserData } = await createServices();
   await sessionManager.state.getState().userSession.dataStore.writeCacheEntry('queries', '{}');
@@ -53,14 +46,20 @@ test('leaves nothing of the user in storage or the keychain', async () => {
   expect(serializePhoneData(phone)).not.toContain(USER.id);
 });
 
-test('removes notifications and temporary files', async () => {
+test('cancels all notifications', async () => {
   const { phone, deleteUserData } = await createServices();
-  const cancelAllNotifications = jest.spyOn(phone.notifier, 'cancelAllNotifications');
+
+  await deleteUserData();
+
+  expect(phone.notifier.cancelAllNotifications).toHaveBeenCalled();
+});
+
+test('removes the temporary files', async () => {
+  const { phone, deleteUserData } = await createServices();
   await phone.pdfRenderer.renderPdf('<p>Report</p>', 'report.pdf');
 
   await deleteUserData();
 
-  expect(cancelAllNotifications).toHaveBeenCalled();
   expect(phone.temporaryFiles.size).toBe(0);
 });
 
@@ -76,11 +75,7 @@ test('keeps the data of another user of the phone', async () => {
 
 test('wipes a write that was still in progress', async () => {
   const { phone, sessionManager } = await createServices();
-  const setMany = phone.storage.setMany.bind(phone.storage);
-  jest.spyOn(phone.storage, 'setMany').mockImplementationOnce(async (entries) => {
-    await new Promise((resolve) => setTimeout(resolve, 300));
-    await setMany(entries);
-  });
+  delayNextWrite(phone, 300);
   const { dataStore } = sessionManager.state.getState().userSession;
   void dataStore.updateData(() => ({ profile: createProfile() }));
 

@@ -1,4 +1,5 @@
 import { getServerLevels, getServerRecords } from '@test/fakeServer';
+import { replaceCall } from '@test/faults';
 import { readStoredData } from '@test/phone';
 import { createParticipantQueue, createQueue, PLACEMENT, waitForUploads } from '@test/uploadQueue';
 
@@ -8,10 +9,8 @@ const FIRST_RETRY_DELAY_MS = 2000;
 
 /** Makes the write with index `writeIndex` fail, and returns the mock that replaces it. */
 function rejectWrite({ storage }, writeIndex: number) {
-  const setMany = storage.setMany.bind(storage);
   const rejectedWrite = jest.fn().mockRejectedValue(new Error('Disk full'));
-  let writeCount = 0;
-  storage.setMany = (entries) => (writeCount++ === writeIndex ? rejectedWrite() : setMany(entries));
+  replaceCall(storage, 'setMany', writeIndex, rejectedWrite);
   return rejectedWrite;
 }
 

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { flushUpdates, launchApp, openTab, pickValue, pressButton } from '@test/app';
+import { flushUpdates, launchApp, openTab, pickValue, pressButton, setSwitch } from '@test/app';
 import { createPhone } from '@test/phone';
 import { createReminder, createSettings, listPendingTimes } from '@test/reminders';
 
@@ -10,11 +10,6 @@ async function openProfile(data = {}, notifierState = {}) {
   await launchApp(phone);
   await openTab('Profile');
   return phone;
-}
-
-async function setSwitch(name, value) {
-  await act(async () => fireEvent(screen.getByLabelText(name), 'valueChange', value));
-  await flushUpdates();
 }
 
 test('schedules the daily reminder at the chosen time', async () => {
