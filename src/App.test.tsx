@@ -95,6 +95,15 @@ test('removes a token that survived an uninstall', async () => {
   expect(await phone.tokenStore.readToken('session')).toBeNull();
 });
 
+test('deletes the temporary files of the previous launch', async () => {
+  const phone = await renderApp();
+  await phone.pdfRenderer.renderPdf('<p>Report</p>', 'report.pdf');
+
+  await restartApp(phone);
+
+  expect(phone.temporaryFiles.size).toBe(0);
+});
+
 test('shows the diary again on a retry after a rendering error', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const ring = jest.spyOn(progressRing, 'ProgressRing').mockImplementation(() => {

@@ -5,6 +5,7 @@ import { findEntry } from '@/domain/diary';
 import { advanceTime, launchApp, openTab, pressButton, pressControl } from '@test/app';
 import { renderWelcome, signInFromWelcome, submitSignIn } from '@test/auth';
 import { createPhone, listRequests, OTHER_USER, readStoredData, USER } from '@test/phone';
+import { createReminder, listPendingTimes } from '@test/reminders';
 
 const SESSION_EXPIRED_TITLE = 'Please sign in again';
 
@@ -68,7 +69,7 @@ describe('while signed out', () => {
 describe('with expired tokens', () => {
   /** The background requests after launch present the tokens to the server. */
   async function renderWithExpiredTokens(apiMode = 'normal') {
-    const phone = await createPhone({ entryCount: 31 });
+    const phone = await createPhone({ entryCount: 31, data: { reminders: [createReminder()] } });
     const tokens = { user_id: USER.id, access: 'expired', refresh: 'expired' };
     await phone.tokenStore.writeToken('session', JSON.stringify(tokens));
     phone.apiTransport.mode = apiMode;
@@ -92,6 +93,12 @@ describe('with expired tokens', () => {
       expect(screen.getByText('Hello, Rosa')).toBeOnTheScreen();
     },
   );
+
+  test('leaves the reminders scheduled', async () => {
+    const phone = await renderWithExpiredTokens();
+
+    expect(listPendingTimes(phone)).toEqual(['2027-06-10 09:00']);
+  });
 
   test('saves entries without a new sign-in', async () => {
     const phone = await renderWithExpiredTokens();

@@ -49,6 +49,17 @@ test.each(['Calendar', 'Table', 'Graph'])(
   },
 );
 
+test.each([
+  ['en-GB', 'MTWTFSS'],
+  ['en-US', 'SMTWTFS'],
+])('in %s the weekday headers are %s', async (languageTag, expectedInitials) => {
+  await openDiary({ languageTag });
+
+  const headers = screen.getAllByText(/^[A-Z]$/, { includeHiddenElements: true });
+
+  expect(headers.map(({ props }) => props.children).join('')).toBe(expectedInitials);
+});
+
 test('reaches any month of a long diary in two taps', async () => {
   await openDiary({ dayNumber: 1500 });
 

@@ -125,3 +125,11 @@ test('shows how to prepare before placement', async () => {
 
   expect(screen.getByText('How to prepare')).toBeOnTheScreen();
 });
+
+test('offers the appointment as a reminder before placement', async () => {
+  await renderWithPlacement(null);
+
+  await pressButton(/^Add your appointment/);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Placement appointment');
+});

@@ -1,15 +1,18 @@
 import {
   advanceTime,
   flushUpdates,
+  openTab,
   pressButton,
   pressControl,
+  pressElement,
   renderApp,
   restartApp,
   setOnline,
 } from '@test/app';
 import { createDiary, createPrediction, createProfile } from '@test/factories';
+import { getServerRecords } from '@test/fakeServer';
 import { listRequests, readStoredData } from '@test/phone';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 const ELIGIBLE = { now: '2027-04-02 12:00', dayNumber: 92, entryCount: 85 };
 
@@ -43,6 +46,27 @@ describe('locked', () => {
     await openPrediction({ dayNumber: 95, entryCount: 79 });
 
     expect(screen.getByText('1 more is needed within days 1–90.')).toBeOnTheScreen();
+  });
+
+  test('becomes eligible when a missed day is filled in as the 80th entry', async () => {
+    await openPrediction({ ...ELIGIBLE, entryCount: 79 });
+    await pressButton('Fill in missed days');
+
+    await pressElement(within(screen.getByLabelText('Sunday 21 March')).getByText('None'));
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', { name: 'Review and unlock' })).toBeOnTheScreen();
+  });
+
+  test('is locked again after the 80th entry is deleted', async () => {
+    await renderApp({ now: '2027-03-31 12:00', dayNumber: 90, entryCount: 80 });
+    await openTab('Diary');
+    await pressButton(/^Sunday 21 March 2027/);
+
+    await pressButton('Delete entry');
+    await pressButton('Delete entry');
+
+    expect(screen.getByRole('button', { name: /^1 more entry needed/ })).toBeOnTheScreen();
   });
 
   test('says that another product is not covered', async () => {
@@ -168,7 +192,7 @@ describe('a failed request', () => {
     overrideStatus(phone, 'failed');
     await unlockPrediction();
 
-    phone.apiTransport.users[0].records.consents = [];
+    getServerRecords(phone).consents = [];
     await pressButton('Try again');
 
     expect(screen.getByRole('button', { name: 'Review and unlock' })).toBeOnTheScreen();
@@ -193,6 +217,14 @@ describe('a stored prediction', () => {
     });
 
     expect(screen.getByRole('button', { name: 'Review and unlock' })).toBeOnTheScreen();
+  });
+
+  test('links to the warning signs', async () => {
+    await openPrediction({ ...ELIGIBLE, data: { prediction: createPrediction() } });
+
+    await pressButton(/^When to get medical help/);
+
+    expect(screen.getByRole('heading', { name: 'Call emergency services' })).toBeOnTheScreen();
   });
 
   test('words the windows that have passed in the past', async () => {

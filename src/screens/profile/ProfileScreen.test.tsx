@@ -16,6 +16,8 @@ import { createProfile } from '@test/factories';
 import { createPhone, listRequests, OTHER_USER, USER } from '@test/phone';
 import { createReminder } from '@test/reminders';
 
+import { version } from '../../../app.json';
+
 const QUEUED_FEEDBACK = {
   id: 'feedback',
   kind: 'feedback',
@@ -32,6 +34,14 @@ test('keeps an emoji intact as the initial', async () => {
   await openTab('Profile');
 
   expect(screen.getByText('🌸', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('shows the version of app.json', async () => {
+  await renderApp();
+
+  await openTab('Profile');
+
+  expect(screen.getByText(`Ebba ${version}`)).toBeOnTheScreen();
 });
 
 test('opens the privacy notice', async () => {
@@ -61,6 +71,15 @@ describe('sign-out', () => {
     await restartApp(phone);
 
     expect(screen.getByLabelText('Access code')).toBeOnTheScreen();
+  });
+
+  test('revokes the refresh token', async () => {
+    const phone = await renderApp();
+    const { refresh } = JSON.parse(await phone.tokenStore.readToken('session'));
+
+    await signOutFromProfile();
+
+    expect(listRequests(phone, 'POST /auth/signout')).toMatchObject([{ body: { refresh } }]);
   });
 
   test('shows a failed storage write', async () => {

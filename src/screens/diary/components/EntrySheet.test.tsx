@@ -1,4 +1,4 @@
-import { enterText, openTab, pressButton, pressControl, renderApp } from '@test/app';
+import { enterText, openTab, pressButton, pressControl, renderApp, resumeApp } from '@test/app';
 import { createEntry } from '@test/factories';
 import { readStoredData } from '@test/phone';
 import { screen } from '@testing-library/react-native';
@@ -51,12 +51,14 @@ test('accepts a note of 200 code points', async () => {
   expect((await readEntry(phone)).note).toBe(note);
 });
 
-test('refuses a note of 201 code points', async () => {
+test('refuses a note of 201 code points without truncating it', async () => {
+  const note = `${'a'.repeat(200)}\u{1F338}`;
   await openEntry();
 
-  await saveEntry(`${'a'.repeat(200)}\u{1F338}`);
+  await saveEntry(note);
 
   expect(screen.getByText('Use at most 200 characters.')).toBeOnTheScreen();
+  expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue(note);
 });
 
 test('keeps the typed note when storage fails', async () => {
@@ -65,6 +67,7 @@ test('keeps the typed note when storage fails', async () => {
 
   await saveEntry('cramps');
 
+  expect(screen.getByText(/could not save this on your phone/)).toBeOnTheScreen();
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('cramps');
 });
 
@@ -95,6 +98,34 @@ test('a deleted day is not recorded', async () => {
   expect(
     screen.getByRole('button', { name: 'Monday 8 March 2027, not recorded' }),
   ).toBeOnTheScreen();
+});
+
+test('links to the warning signs', async () => {
+  await openEntry();
+
+  await pressButton('When to get medical help');
+
+  expect(screen.getByRole('heading', { name: 'Call emergency services' })).toBeOnTheScreen();
+});
+
+describe('an entry that a zone change has dated after today', () => {
+  const options = { ...WITH_ENTRY, now: '2027-03-07 19:00' };
+
+  test('cannot be saved', async () => {
+    await openEntry(options);
+
+    expect(screen.getByText(/made in another time zone/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
+  test('is editable again on its date', async () => {
+    const phone = await openEntry(options);
+    await resumeApp(phone, `${DATE} 07:00`);
+
+    await saveEntry('better');
+
+    expect(await readEntry(phone)).toMatchObject({ level: 'spotting', note: 'better' });
+  });
 });
 
 describe('an entry from before the placement date', () => {

@@ -1,9 +1,15 @@
 import { advanceTime, launchApp, pressButton, pressControl } from '@test/app';
-import { joinStudyOnServer, loseNextResponse } from '@test/fakeServer';
+import {
+  getServerRecords,
+  joinStudyOnServer,
+  loseNextResponse,
+  refuseRoute,
+} from '@test/fakeServer';
 import { createPhone, listRequests } from '@test/phone';
 import { screen } from '@testing-library/react-native';
 
 import { REQUEST_TIMEOUT_MS } from '@/api/client';
+import { openSession } from '@test/session';
 
 let phone;
 
@@ -58,4 +64,24 @@ test('warns that an unlock ends a participation with another placement', async (
   await openConsentSheet();
 
   expect(screen.getByText(/deletes your study days/)).toBeOnTheScreen();
+});
+
+test('warns after day 270 that the whole forecast has passed', async () => {
+  phone = await createPhone({ dayNumber: 271, entryCount: 85 });
+
+  await openConsentSheet();
+
+  expect(screen.getByText(/all of those days have already passed/)).toBeOnTheScreen();
+});
+
+test('sends a queued withdrawal before the new consent', async () => {
+  const { uploadQueue } = await openSession(phone);
+  await uploadQueue.withdrawConsent('prediction', 'test');
+  const restoreRoute = refuseRoute(phone, 'POST /consents', 503);
+  await openConsentSheet();
+  restoreRoute();
+
+  await pressButton('Unlock');
+
+  expect(getServerRecords(phone).consents).toMatchObject([{ granted: false }, { granted: true }]);
 });
