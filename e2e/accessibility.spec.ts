@@ -1,22 +1,22 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { listLayoutProblems } from './support/layoutProblems';
+import { listLayoutViolations } from './support/layoutViolations';
 import { expect, test } from './support/test';
-import { visitBackup, visitFirstRun, visitProfile } from './support/tour/accountTours';
-import { visitFailureStates } from './support/tour/failureTour';
+import { visitBackup, visitFirstRun, visitProfile } from './support/scenarios/accountScenarios';
+import { visitFailureStates } from './support/scenarios/failureScenario';
 import {
   visitDiary,
   visitLearn,
   visitPredictionAndReport,
   visitReminders,
-} from './support/tour/featureTours';
-import { TourDriver } from './support/tour/tourDriver';
+} from './support/scenarios/featureScenarios';
+import { ScenarioDriver } from './support/scenarios/scenarioDriver';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 300 };
 
-const TOURS = {
+const SCENARIOS = {
   'the first run': visitFirstRun,
   'the diary': visitDiary,
   'the prediction and the report': visitPredictionAndReport,
@@ -47,19 +47,24 @@ for (const [configurationName, options] of Object.entries(CONFIGURATIONS)) {
   test.describe(configurationName, () => {
     test.use(options);
 
-    for (const [tourName, visitScreens] of Object.entries(TOURS)) {
-      test(`each screen of ${tourName} is accessible`, async ({ app, page, locale, fontScale }) => {
+    for (const [scenarioName, visitScreens] of Object.entries(SCENARIOS)) {
+      test(`each screen of ${scenarioName} is accessible`, async ({
+        app,
+        page,
+        locale,
+        fontScale,
+      }) => {
         async function checkScreen(screenName: string) {
           // A phone has no hover state.
           await page.mouse.move(0, 0);
-          expect.soft(await listLayoutProblems(page), screenName).toEqual([]);
+          expect.soft(await listLayoutViolations(page), screenName).toEqual([]);
           // The font scale changes nothing that axe examines.
           if (fontScale === '1.0') {
             expect.soft(await listSeriousViolations(page), screenName).toEqual([]);
           }
         }
 
-        await visitScreens(new TourDriver(app, locale, checkScreen));
+        await visitScreens(new ScenarioDriver(app, locale, checkScreen));
       });
     }
   });
@@ -87,7 +92,7 @@ test.describe('English, font scale 2, 320×568', () => {
 
     await expect(app.getText('Day 34 of 90')).toBeVisible();
     await expect(page.getByRole('radio')).toHaveText(['None', 'Spotting', 'Bleeding']);
-    expect(await listLayoutProblems(page)).toEqual([]);
+    expect(await listLayoutViolations(page)).toEqual([]);
   });
 
   test('the consent text scrolls to Unlock', async ({ app, page }) => {

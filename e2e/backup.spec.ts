@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import { addDays } from '@/domain/localDate';
 import { REMINDER } from '@test/backups';
 
+import { submitSignIn } from './support/accountForms';
 import type { AppDriver } from './support/appDriver';
 import { expect, test } from './support/test';
 
@@ -11,10 +10,8 @@ async function openExport(app: AppDriver) {
   await app.pressButton(/^Export/);
 }
 
-async function saveExport(app: AppDriver) {
-  const download = app.page.waitForEvent('download');
-  await app.pressButton('Save');
-  return readFile(await (await download).path());
+function saveExport(app: AppDriver) {
+  return app.downloadFile(app.getButton('Save'));
 }
 
 async function pickFile(app: AppDriver, buffer: Buffer) {
@@ -40,9 +37,7 @@ test('a backup from one install restores on another during onboarding', async ({
   await app.page.evaluate(() => localStorage.clear());
   await app.restartApp();
   await app.pressButton('I already have an account');
-  await app.page.getByLabel('Email').fill(user.email);
-  await app.page.getByLabel('Password', { exact: true }).fill(user.password);
-  await app.pressButton('Sign in');
+  await submitSignIn(app, user.email, user.password);
   await app.pressButton(/^Restore a backup/);
   await pickFile(app, backup);
   await expect(app.getText('85 diary entries')).toBeVisible();

@@ -1,10 +1,8 @@
 import { addDays, getMonthKey } from '@/domain/localDate';
-import { createDateFormatter } from '@/i18n/dateFormatter';
 
+import { formatDate } from './support/formatDate';
 import { queryDatabase } from './support/server';
 import { expect, test } from './support/test';
-
-const { formatDate } = createDateFormatter({ language: 'en', region: 'GB', uses24HourClock: true });
 
 test('a quick log appears in the calendar and in the first window of the table', async ({
   app,

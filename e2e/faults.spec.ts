@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './support/appDriver';
-import { sendToApi, test } from './support/isolatedServers';
-import { queryDatabase } from './support/server';
+import { sendApiRequest, test } from './support/isolatedServers';
+import { queryDatabase, readServerLevels } from './support/server';
 import type { ServerProcess } from './support/serverProcess';
-import { readServerLevels } from './support/serverRecords';
 import { expect } from './support/test';
 
 test.describe.configure({ mode: 'default' });
@@ -14,7 +13,7 @@ function killBeforeResponse(page: Page, api: ServerProcess, path: string) {
   return page.route(
     path,
     async (route) => {
-      await sendToApi(route);
+      await sendApiRequest(route);
       await api.kill();
       await route.abort('connectionreset');
     },

@@ -2,8 +2,13 @@ import { randomBytes } from 'node:crypto';
 
 import { addDays } from '@/domain/localDate';
 
-import samples from '../dev/sample-accounts.json';
-import type { AppDriver } from './support/appDriver';
+import {
+  completeOnboarding,
+  getField,
+  submitCode,
+  submitSignIn,
+  submitSignUp,
+} from './support/accountForms';
 import { type Mailbox, openMailbox } from './support/mailbox';
 import { createAccount, createEmail, queryDatabase } from './support/server';
 import { test as appTest, expect } from './support/test';
@@ -15,31 +20,6 @@ const test = appTest.extend<{ mailbox: Mailbox }>({
     await mailbox.close();
   },
 });
-
-function getField(app: AppDriver, name: string) {
-  return app.page.getByRole('textbox', { name, exact: true });
-}
-
-async function submitCode(app: AppDriver, code = samples.accessCode.code) {
-  await app.pressButton(/^Country,/);
-  await app.page.getByRole('radio', { name: 'Germany' }).click();
-  await getField(app, 'Access code').fill(code);
-  await app.pressButton('Continue');
-}
-
-async function submitSignUp(app: AppDriver, email: string, password = samples.password) {
-  await getField(app, 'Email').fill(email);
-  await getField(app, 'Password').fill(password);
-  await app.page.getByRole('checkbox', { name: /^I accept the terms/ }).click();
-  await app.page.getByRole('checkbox', { name: /^I understand/ }).click();
-  await app.pressButton('Create account');
-}
-
-async function submitSignIn(app: AppDriver, email: string, password: string) {
-  await getField(app, 'Email').fill(email);
-  await getField(app, 'Password').fill(password);
-  await app.pressButton('Sign in');
-}
 
 async function createSingleUseCode() {
   const code = randomBytes(4).toString('hex').toUpperCase();
@@ -69,12 +49,7 @@ test('leads from a valid code through sign-up and onboarding to the day counter'
   await submitCode(app, ' km4t-7qw2 ');
   await submitSignUp(app, createEmail());
 
-  await getField(app, 'Nickname').fill('Rosa');
-  await app.pressButton('Continue');
-  await app.pickValue('Placement date', addDays(app.today, -9));
-  await app.pressButton('Continue');
-  await app.page.getByRole('radio', { name: /^52 mg/ }).click();
-  await app.pressButton('Continue');
+  await completeOnboarding(app, 'Rosa', addDays(app.today, -9));
 
   await expect(app.getText('Hello, Rosa')).toBeVisible();
   await expect(app.getText('Day 10 of 90')).toBeVisible();
@@ -92,17 +67,10 @@ test('accepts a reserved single-use code again after a restart', async ({ app })
   await expect(app.getText('Create your account')).toBeVisible();
 });
 
-test('completes a sign-up whose first response was lost', async ({ app, page }) => {
+test('completes a sign-up whose first response was lost', async ({ app }) => {
   await app.launchNewInstall();
   await submitCode(app, await createSingleUseCode());
-  await page.route(
-    '**/auth/signup',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await app.loseNextResponse('/auth/signup');
   await submitSignUp(app, createEmail());
 
   await app.pressButton('Try again');

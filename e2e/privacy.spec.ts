@@ -1,11 +1,8 @@
-import { json } from 'node:stream/consumers';
-
 import { addDays } from '@/domain/localDate';
 
 import type { AppDriver } from './support/appDriver';
-import { PRIVATE_TEXTS, runJourneyWithoutConsent } from './support/journeyWithoutConsent';
-import { queryDatabase } from './support/server';
-import { readServerLevels } from './support/serverRecords';
+import { PRIVATE_TEXTS, runScenarioWithoutConsent } from './support/scenarioWithoutConsent';
+import { queryDatabase, readServerLevels } from './support/server';
 import { expect, test } from './support/test';
 
 async function openSharedData(app: AppDriver) {
@@ -24,18 +21,6 @@ function readDeletionRequests(userId: string) {
   return queryDatabase('SELECT state FROM privacy_deletionrequest WHERE user_id = $1', [userId]);
 }
 
-/** Lets the server process the next request to `path`, and drops its response. */
-async function loseNextResponse(app: AppDriver, path: string) {
-  await app.page.route(
-    `**${path}`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-}
-
 test('a user who consents to nothing sends no private data, and only to the API', async ({
   app,
   context,
@@ -48,7 +33,7 @@ test('a user who consents to nothing sends no private data, and only to the API'
   page.on('websocket', (socket) => socketUrls.push(socket.url()));
   const placementDate = addDays(app.today, -94);
 
-  await runJourneyWithoutConsent(app, placementDate);
+  await runScenarioWithoutConsent(app, placementDate);
 
   const sentRequests = requests.filter((request) => request.url().startsWith('http'));
   for (const request of sentRequests) {
@@ -100,7 +85,7 @@ test('an offline deletion waits across a restart and is then filed', async ({ ap
 
 test('a deletion is confirmed although its first response is lost', async ({ app }) => {
   const { userId } = await app.launchAsUser({ dayNumber: 34 });
-  await loseNextResponse(app, '/deletion');
+  await app.loseNextResponse('/deletion');
 
   await deleteUserData(app);
 
@@ -111,7 +96,7 @@ test('a deletion is confirmed although its first response is lost', async ({ app
 test('feedback is stored once although its first response is lost', async ({ app, page }) => {
   const { userId } = await app.launchAsUser({ dayNumber: 34 });
   const text = '\u{1F338}'.repeat(1000);
-  await loseNextResponse(app, '/feedback');
+  await app.loseNextResponse('/feedback');
   await app.openTab('Profile');
   await app.pressButton(/^Feedback/);
   await page.getByRole('radio', { name: '4 stars' }).click();
@@ -137,13 +122,12 @@ test.describe('after unlocking the prediction', () => {
     return account;
   }
 
-  test('the download holds the shared days', async ({ app, page }) => {
+  test('the download holds the shared days', async ({ app }) => {
     const { email } = await launchWithPrediction(app);
-    const download = page.waitForEvent('download');
 
-    await app.pressButton('Download my server records');
+    const file = await app.downloadFile(app.getButton('Download my server records'));
 
-    const records = await json(await (await download).createReadStream());
+    const records = JSON.parse(String(file));
     expect(records).toMatchObject({ email, consents: [{ kind: 'prediction', granted: true }] });
     expect(records.diary_entries).toHaveLength(85);
   });

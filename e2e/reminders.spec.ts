@@ -1,14 +1,10 @@
-import { readFile } from 'node:fs/promises';
-
 import { addDays, addMonths } from '@/domain/localDate';
 import { MINUTE_MS, toLocalDateTime } from '@/domain/timeZone';
-import { createDateFormatter } from '@/i18n/dateFormatter';
 
 import { PENDING_NOTIFICATIONS_KEY } from '../dev/standIns/notifier';
 import type { AppDriver } from './support/appDriver';
+import { formatDate } from './support/formatDate';
 import { expect, test } from './support/test';
-
-const { formatDate } = createDateFormatter({ language: 'en', region: 'GB', uses24HourClock: true });
 
 function getTimeAfter(app: AppDriver, minuteCount: number) {
   return toLocalDateTime(app.startTime + minuteCount * MINUTE_MS, 'Europe/Berlin').time;
@@ -89,11 +85,9 @@ test('a suggestion is saved in two taps and shared as a calendar file', async ({
 
   await app.pressButton(/^Yearly check-up.*Every 12 months/);
   await app.pressButton(/^Add to calendar/);
-  const downloadEvent = app.page.waitForEvent('download');
-  await app.page.getByRole('link', { name: 'ebba-reminder.ics' }).click();
+  const file = await app.downloadFile(app.page.getByRole('link', { name: 'ebba-reminder.ics' }));
 
-  const download = await downloadEvent;
-  expect(await readFile(await download.path(), 'utf8')).toContain('RRULE:FREQ=YEARLY');
+  expect(String(file)).toContain('RRULE:FREQ=YEARLY');
 });
 
 test('the daily reminder skips a logged day and fires on the next', async ({ app }) => {

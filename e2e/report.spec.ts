@@ -1,17 +1,13 @@
-import { buffer } from 'node:stream/consumers';
+import type { Page } from '@playwright/test';
 
-import type { Locator, Page } from '@playwright/test';
+import { addDays } from '@/domain/localDate';
 
 import type { AppDriver } from './support/appDriver';
+import { formatDate } from './support/formatDate';
 import { expect, test } from './support/test';
 
 const PDF_SIGNATURE = /^%PDF-/;
 const SAMPLE_NOTE = 'Mild cramps in the morning';
-
-async function downloadFile(page: Page, trigger: Locator) {
-  const [download] = await Promise.all([page.waitForEvent('download'), trigger.click()]);
-  return (await buffer(await download.createReadStream())).toString('latin1');
-}
 
 /** Returns the counts of each row of the window table on the current screen. */
 async function readWindowCounts(page: Page) {
@@ -31,7 +27,8 @@ test('gives the opening date before day 90', async ({ app }) => {
 
   await openReport(app);
 
-  await expect(app.getText(/^Your report opens on \d+ \w+ \d{4}$/)).toBeVisible();
+  const openingDate = formatDate(addDays(app.today, 1), 'long');
+  await expect(app.getText(new RegExp(`^Your report opens on ${openingDate}$`))).toBeVisible();
   await expect(app.getButton('Share')).toHaveCount(0);
 });
 
@@ -59,7 +56,7 @@ test('shares a report with notes as a PDF attachment, offline too', async ({ app
 
   const shareSheet = page.getByRole('dialog', { name: 'Share sheet' });
   const attachment = shareSheet.getByRole('link', { name: /^ebba-report-.*\.pdf$/ });
-  expect(await downloadFile(page, attachment)).toMatch(PDF_SIGNATURE);
+  expect(String(await app.downloadFile(attachment))).toMatch(PDF_SIGNATURE);
   await expect(shareSheet).toContainText('Ebba report, ');
 });
 
@@ -75,8 +72,8 @@ test.describe('a saved report', () => {
     await app.pressButton(/Saved \d+/);
   });
 
-  test('can be stored as a file after a restart', async ({ app, page }) => {
-    expect(await downloadFile(page, app.getButton('Save as file'))).toMatch(PDF_SIGNATURE);
+  test('can be stored as a file after a restart', async ({ app }) => {
+    expect(String(await app.downloadFile(app.getButton('Save as file')))).toMatch(PDF_SIGNATURE);
   });
 
   test('can be deleted', async ({ app }) => {

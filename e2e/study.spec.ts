@@ -1,8 +1,7 @@
 import { addDays, DAY_MS } from '@/domain/localDate';
 
 import type { AppDriver } from './support/appDriver';
-import { queryDatabase } from './support/server';
-import { readServerLevels } from './support/serverRecords';
+import { queryDatabase, readServerLevels } from './support/server';
 import { expect, test } from './support/test';
 
 function launchInvitedUser(app: AppDriver, dayNumber: number) {
@@ -33,7 +32,7 @@ function readParticipation(userId: string) {
 }
 
 test('syncs from day 90 through day 270 and is completed on day 271', async ({ app, page }) => {
-  // The server's clock cannot be moved: it stays on day 270 while the phone's clock travels.
+  // The server's clock cannot be moved: it stays on day 270 while the phone's clock changes.
   const { userId } = await launchInvitedUser(app, 270);
   const restartOnDay = async (dayNumber: number) => {
     await page.clock.setSystemTime(app.startTime + (dayNumber - 270) * DAY_MS);

@@ -1,11 +1,13 @@
-import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+
+import type { Locator, Page } from '@playwright/test';
 
 import { toLocalDateTime } from '@/domain/timeZone';
 import type { UserData } from '@/storage/userData';
 import { FakeStorage, FakeTokenStore } from '@test/fakes/storage';
 
 import { createSampleUserData, installUser } from '../../dev/sampleUser';
-import type { PreviewSettings } from '../../dev/standIns/settings';
+import { type PreviewSettings, SETTINGS_KEY } from '../../dev/standIns/settings';
 import { TOKEN_KEY_PREFIX } from '../../dev/standIns/storage';
 import { createAccount } from './server';
 
@@ -64,14 +66,16 @@ export class AppDriver {
 
   /** Changes settings as the preview's panel does. They survive a restart. */
   async changePreviewSettings(changes: Partial<PreviewSettings>) {
-    await this.page.evaluate((values) => {
-      const key = 'preview/settings';
-      localStorage.setItem(
-        key,
-        JSON.stringify({ ...JSON.parse(localStorage.getItem(key) ?? '{}'), ...values }),
-      );
-      window.dispatchEvent(new StorageEvent('storage', { key }));
-    }, changes);
+    await this.page.evaluate(
+      ({ key, values }) => {
+        localStorage.setItem(
+          key,
+          JSON.stringify({ ...JSON.parse(localStorage.getItem(key) ?? '{}'), ...values }),
+        );
+        window.dispatchEvent(new StorageEvent('storage', { key }));
+      },
+      { key: SETTINGS_KEY, values: changes },
+    );
   }
 
   async setOnline(isOnline: boolean) {
@@ -93,6 +97,24 @@ export class AppDriver {
 
   async openTab(name: string) {
     await this.page.getByRole('tab', { name, exact: true }).click();
+  }
+
+  /** Clicks `trigger` and returns the content of the file that it downloads. */
+  async downloadFile(trigger: Locator) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), trigger.click()]);
+    return readFile(await download.path());
+  }
+
+  /** Lets the server process the next request to `path`, and drops its response. */
+  async loseNextResponse(path: string) {
+    await this.page.route(
+      `**${path}`,
+      async (route) => {
+        await route.fetch();
+        await route.abort();
+      },
+      { times: 1 },
+    );
   }
 
   /** Goes from Home through the consent sheet to the Unlock button. */

@@ -39,7 +39,7 @@ function createServers() {
 type Servers = ReturnType<typeof createServers>;
 
 /** Sends the intercepted request to the isolated API. Returns `null` if it gets no response. */
-export function sendToApi(route: Route) {
+export function sendApiRequest(route: Route) {
   const { pathname, search } = new URL(route.request().url());
   return route.fetch({ url: API_URL + pathname + search }).catch(() => null);
 }
@@ -48,7 +48,7 @@ async function forwardApiRequest(route: Route) {
   if (route.request().resourceType() !== 'xhr') {
     return route.continue();
   }
-  const response = await sendToApi(route);
+  const response = await sendApiRequest(route);
   return response ? route.fulfill({ response }) : route.abort('connectionrefused');
 }
 

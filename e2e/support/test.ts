@@ -13,15 +13,15 @@ export const test = baseTest.extend<{ app: AppDriver } & Pick<PreviewSettings, '
     await provide({ cookies: [], origins: [{ origin: baseURL, localStorage: [settings] }] });
   },
   app: async ({ page }, provide) => {
-    const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(String(error)));
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(String(error)));
     page.on('console', (message) => {
       if (['error', 'warning'].includes(message.type()) && !PREVIEW_MESSAGES.test(message.text())) {
-        problems.push(message.text());
+        errorMessages.push(message.text());
       }
     });
     await provide(new AppDriver(page));
-    expect(problems, 'console errors and warnings').toEqual([]);
+    expect(errorMessages, 'console errors and warnings').toEqual([]);
   },
 });
 

@@ -4,14 +4,14 @@ import { createLocalization, type Localization } from '@/i18n/localization';
 
 import type { AppDriver } from '../appDriver';
 
-/** Operates the app by translation key, so that a tour runs in either language. */
-export class TourDriver {
+/** Operates the app by translation key, so that a scenario runs in either language. */
+export class ScenarioDriver {
   readonly t: Localization['t'];
 
   constructor(
     readonly app: AppDriver,
     languageTag: string,
-    /** Called once for each screen, sheet or state that the tour reaches. */
+    /** Called once for each screen, sheet or state that the scenario reaches. */
     readonly checkScreen: (screenName: string) => Promise<void>,
   ) {
     this.t = createLocalization({ languageTags: [languageTag], uses24HourClock: true }).t;

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { addDays } from '@/domain/localDate';
 
-import samples from '../../dev/sample-accounts.json';
+import { completeOnboarding, submitCode, submitSignUp } from './accountForms';
 import type { AppDriver } from './appDriver';
 import { createEmail } from './server';
 
@@ -15,26 +15,6 @@ export const PRIVATE_TEXTS = [NICKNAME, NOTE, REMINDER_TITLE, SEARCH_TERM];
 
 /** 94 missed days in runs of at most 14. */
 const MISSED_RUN_COUNT = 7;
-
-async function signUp(app: AppDriver, placementDate: string) {
-  const { page } = app;
-  await app.launchNewInstall();
-  await app.pressButton(/^Country,/);
-  await page.getByRole('radio', { name: 'Germany' }).click();
-  await page.getByLabel('Access code').fill(samples.accessCode.code);
-  await app.pressButton('Continue');
-  await page.getByLabel('Email').fill(createEmail());
-  await page.getByLabel('Password', { exact: true }).fill(samples.password);
-  await page.getByRole('checkbox').first().click();
-  await page.getByRole('checkbox').last().click();
-  await app.pressButton('Create account');
-  await page.getByLabel('Nickname').fill(NICKNAME);
-  await app.pressButton('Continue');
-  await app.pickValue('Placement date', placementDate);
-  await app.pressButton('Continue');
-  await page.getByRole('radio', { name: /^52 mg/ }).click();
-  await app.pressButton('Continue');
-}
 
 async function recordDiary(app: AppDriver) {
   await app.page.getByRole('radio', { name: 'Spotting' }).click();
@@ -101,8 +81,11 @@ async function exportBackup(app: AppDriver) {
 }
 
 /** Signs up on day 95 of `placementDate` and uses the features that need no consent. */
-export async function runJourneyWithoutConsent(app: AppDriver, placementDate: string) {
-  await signUp(app, placementDate);
+export async function runScenarioWithoutConsent(app: AppDriver, placementDate: string) {
+  await app.launchNewInstall();
+  await submitCode(app);
+  await submitSignUp(app, createEmail());
+  await completeOnboarding(app, NICKNAME, placementDate);
   await recordDiary(app);
   await declineOffers(app);
   await saveReport(app);

@@ -33,7 +33,7 @@ function findControlsWithoutRole(elements: HTMLElement[]) {
 function findOverflows(elements: HTMLElement[]) {
   const tolerance = 1;
 
-  function isClippedSideways(element: HTMLElement) {
+  function isClippedHorizontally(element: HTMLElement) {
     const { left, right } = element.getBoundingClientRect();
     for (let parent = element.parentElement; parent; parent = parent.parentElement) {
       const { overflowX } = getComputedStyle(parent);
@@ -49,7 +49,9 @@ function findOverflows(elements: HTMLElement[]) {
     return false;
   }
 
-  return elements.filter(isClippedSideways).map(({ textContent }) => `Overflow: ${textContent}`);
+  return elements
+    .filter(isClippedHorizontally)
+    .map(({ textContent }) => `Overflow: ${textContent}`);
 }
 
 function findTruncatedTexts(texts: HTMLElement[]) {
@@ -81,13 +83,13 @@ function findSplitWords(texts: HTMLElement[]) {
 }
 
 /** Returns one message for each control or text of the current screen that does not fit. */
-export async function listLayoutProblems(page: Page) {
-  const problemLists = await Promise.all([
+export async function listLayoutViolations(page: Page) {
+  const violationLists = await Promise.all([
     page.locator(CONTROLS).evaluateAll(findSmallTargets),
     page.locator(`div[tabindex="0"]:not([role])${VISIBLE}`).evaluateAll(findControlsWithoutRole),
     page.locator(`${CONTROLS}, ${TEXTS}`).evaluateAll(findOverflows),
     page.locator(TEXTS).evaluateAll(findTruncatedTexts),
     page.locator(LABELS).evaluateAll(findSplitWords),
   ]);
-  return problemLists.flat();
+  return violationLists.flat();
 }
