@@ -4,6 +4,9 @@ import samples from '../dev/sample-accounts.json';
 import { API_PORT } from './support/environment';
 import { expect, test } from './support/test';
 
+// One test edits the FAQ and another expects it to be unchanged, so they must not overlap.
+test.describe.configure({ mode: 'default' });
+
 async function editAnswerInConsole(page: Page, question: string, answer: string) {
   await page.goto(`http://127.0.0.1:${API_PORT}/admin/content/faqitem/`);
   await page.getByLabel('Email').fill(samples.operatorEmail);
