@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
-import type { SessionTokens } from '@/api/auth';
+import { signIn } from '@/api/auth';
 import { createPublicClient } from '@/api/client';
 import { toLocalDateTime } from '@/domain/timeZone';
 
@@ -33,7 +33,7 @@ async function reinstallApp(account?: SampleAccount): Promise<void> {
   if (account) {
     const client = createPublicClient(createPreviewTransport(), 'en');
     const credentials = { email: account.email, password: samples.password };
-    const { data: tokens } = await client.post<SessionTokens>('/auth/signin', credentials);
+    const tokens = await signIn(client, credentials);
     const today = toLocalDateTime(browserClock.getNow(), browserClock.getTimeZone()).date;
     await installUser(
       { storage: browserStorage, tokenStore: browserTokenStore },

@@ -5,6 +5,8 @@ import type {
   TemporaryFileStore,
 } from '@/platform/files';
 
+import { createDialogButton, showDialog } from './dialog';
+
 const temporaryUris: string[] = [];
 
 export function createTemporaryFile(content: Blob, fileName: string): TemporaryFile {
@@ -39,19 +41,7 @@ export const browserTemporaryFileStore: TemporaryFileStore = {
 /** Shows a dialog with the subject and the attachment in place of the system's share sheet. */
 export const browserFileSharer: FileSharer = {
   shareFile: (file, subject) =>
-    new Promise((resolve) => {
-      const dialog = Object.assign(document.createElement('dialog'), { ariaLabel: 'Share sheet' });
-      const closeButton = Object.assign(document.createElement('button'), { textContent: 'Close' });
-      dialog.style.cssText = 'display: grid; gap: 16px; border-radius: 16px; font: 15px system-ui';
-      dialog.append(subject, createDownloadLink(file), closeButton);
-      closeButton.onclick = () => dialog.close();
-      dialog.onclose = () => {
-        dialog.remove();
-        resolve();
-      };
-      document.body.append(dialog);
-      dialog.showModal();
-    }),
+    showDialog('Share sheet', [subject, createDownloadLink(file), createDialogButton('Close')]),
 };
 
 export const browserDocumentPicker: DocumentPicker = {

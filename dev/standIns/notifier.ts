@@ -1,6 +1,7 @@
 import type { LocalNotification, Notifier } from '@/platform/notifier';
 import { PressDispatcher } from '@/platform/pressDispatcher';
 
+import { createDialogButton, showDialog } from './dialog';
 import { readSettings, writeSettings } from './settings';
 
 export const PENDING_NOTIFICATIONS_KEY = 'preview/pendingNotifications';
@@ -31,25 +32,11 @@ function emitResumeEvent(): void {
 
 /** Replaces both the system's permission dialog and its settings page. */
 function showPermissionDialog(title: string): Promise<void> {
-  return new Promise((resolve) => {
-    const dialog = Object.assign(document.createElement('dialog'), { ariaLabel: title });
-    dialog.style.cssText = 'display: grid; gap: 16px; border-radius: 16px; font: 15px system-ui';
-    const createButton = (textContent: string, notificationPermission: 'granted' | 'denied') =>
-      Object.assign(document.createElement('button'), {
-        textContent,
-        onclick: () => {
-          writeSettings({ notificationPermission });
-          dialog.close();
-        },
-      });
-    dialog.append(title, createButton('Allow', 'granted'), createButton('Don’t allow', 'denied'));
-    dialog.onclose = () => {
-      dialog.remove();
-      resolve();
-    };
-    document.body.append(dialog);
-    dialog.showModal();
-  });
+  return showDialog(title, [
+    title,
+    createDialogButton('Allow', () => writeSettings({ notificationPermission: 'granted' })),
+    createDialogButton('Don’t allow', () => writeSettings({ notificationPermission: 'denied' })),
+  ]);
 }
 
 function createNotificationElement(
