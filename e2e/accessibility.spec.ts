@@ -2,7 +2,6 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { listLayoutViolations } from './support/layoutViolations';
-import { expect, test } from './support/test';
 import { visitBackup, visitFirstRun, visitProfile } from './support/scenarios/accountScenarios';
 import { visitFailureStates } from './support/scenarios/failureScenario';
 import {
@@ -12,6 +11,7 @@ import {
   visitReminders,
 } from './support/scenarios/featureScenarios';
 import { ScenarioDriver } from './support/scenarios/scenarioDriver';
+import { expect, test } from './support/test';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 300 };

@@ -134,7 +134,7 @@ describe('permission', () => {
     expect(phone.notifier.requestPermission).not.toHaveBeenCalled();
   });
 
-  test('can be requested for restored reminders', async () => {
+  test('can be requested from the banner', async () => {
     const phone = await openReminders([createReminder()], { permissionStatus: 'undetermined' });
 
     await pressButton('Allow notifications');

@@ -50,7 +50,7 @@ function SettingsBanner({ blockedKind }: { blockedKind?: NotificationKind }) {
 interface PermissionBannerProps {
   /** The kinds whose blocked channel is reported. */
   kinds: readonly NotificationKind[];
-  /** Whether to offer the system dialog if it was never shown, as after a restore. */
+  /** Whether to offer the system dialog if the user has never answered it. */
   canRequest?: boolean;
 }
 
