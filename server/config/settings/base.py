@@ -191,9 +191,9 @@ CELERY_BEAT_SCHEDULE = {
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
-        # The layer blocks on Redis for 5 seconds at a time; the socket timeout must exceed that.
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
+        # Under load, RedisChannelLayer can miss a cancellation and leak a closed socket's consumer.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_TIMEOUTS}]},
     },
 }
 
