@@ -48,7 +48,7 @@ test('offline, the unlock needs a connection and queues nothing', async ({ app, 
   await expect(app.getText('Needs connection')).toBeVisible();
   await app.setOnline(true);
   await app.restartApp();
-  await expect(app.getText('Ready to unlock')).toBeVisible();
+  await expect(app.getButton(/Ready to unlock/)).toBeVisible();
   await page.waitForLoadState('networkidle');
   expect(
     await queryDatabase('SELECT 1 FROM privacy_consentrecord WHERE user_id = $1', [userId]),

@@ -141,6 +141,6 @@ test.describe('after unlocking the prediction', () => {
     await expect(app.getText(/^Withdrawn on/)).toBeVisible();
     expect(await readServerLevels(userId)).toEqual({});
     await app.restartApp();
-    await expect(app.getText('Your prediction is ready')).toBeVisible();
+    await expect(app.getButton(/Your prediction is ready/)).toBeVisible();
   });
 });
