@@ -83,6 +83,15 @@ describe('Android backup', () => {
   });
 });
 
+test.each([
+  ['13 and later', 'setRecentsScreenshotEnabled(false)'],
+  ['12 and earlier', 'addFlags(WindowManager.LayoutParams.FLAG_SECURE)'],
+])('MainActivity disables the app switcher preview on Android %s', (_versions, expectedCall) => {
+  expect(readProjectFile('android/app/src/main/java/app/ebba/MainActivity.kt')).toContain(
+    expectedCall,
+  );
+});
+
 test('the installed PDF library does not log the report HTML', () => {
   const source = readProjectFile(
     'node_modules/react-native-html-to-pdf/android/src/main/java/com/htmltopdf/HtmlToPdfModule.kt',
