@@ -4,6 +4,9 @@ import { concurrently } from 'concurrently';
 
 import { getApiCommand, PREPARE_COMMAND, WORKER_COMMAND } from './serverCommands';
 
+/** Delay between SIGTERM and SIGKILL. Uvicorn's reloader can deadlock on repeated signals. */
+const KILL_TIMEOUT_MS = 3000;
+
 const apiPort = process.env.API_PORT ?? '8000';
 const previewPort = process.env.PREVIEW_PORT ?? '5173';
 const metroPort = process.env.METRO_PORT ?? '8081';
@@ -22,20 +25,21 @@ console.log(`
   dev/README.md lists the sample code and logins. Ctrl-C stops everything.
 `);
 
+const commands = {
+  api: `${getApiCommand(apiPort)} --reload`,
+  worker: `${WORKER_COMMAND} --beat`,
+  metro: `react-native start --no-interactive --port ${metroPort}`,
+  preview: `API_PORT=${apiPort} vite dev/preview --port ${previewPort}`,
+};
+
 const { result } = concurrently(
-  [
-    { name: 'api', command: `${getApiCommand(apiPort)} --reload` },
-    { name: 'worker', command: `${WORKER_COMMAND} --beat` },
-    { name: 'metro', command: `react-native start --no-interactive --port ${metroPort}` },
-    {
-      name: 'preview',
-      command: `vite dev/preview --port ${previewPort}`,
-      env: { API_PORT: apiPort },
-    },
-  ],
-  { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
+  // Without `exec`, a process would outlive its shell, and `killTimeout` could not reach it.
+  Object.entries(commands).map(([name, command]) => ({ name, command: `exec env ${command}` })),
+  { killOthersOn: ['failure', 'success'], killTimeout: KILL_TIMEOUT_MS, prefixColors: 'auto' },
 );
 
-result.catch(() => {
-  process.exitCode = 1;
-});
+// The pending `killTimeout` timer would otherwise delay the exit.
+result.then(
+  () => process.exit(0),
+  () => process.exit(1),
+);
