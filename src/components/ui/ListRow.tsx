@@ -18,9 +18,11 @@ interface RowContentProps {
   caption?: string;
   icon?: string;
   tone?: Tone;
+  /** Rendered below the caption. */
+  children?: ReactNode;
 }
 
-function RowContent({ title, caption, icon, tone }: RowContentProps) {
+function RowContent({ title, caption, icon, tone, children }: RowContentProps) {
   const { hasLargeText } = useLayout();
   return (
     <>
@@ -30,6 +32,7 @@ function RowContent({ title, caption, icon, tone }: RowContentProps) {
           {title}
         </Text>
         {caption !== undefined && <Caption>{caption}</Caption>}
+        {children}
       </Column>
     </>
   );

@@ -1,14 +1,11 @@
-import { mdiChevronRight } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Caption } from '@/components/ui/Caption';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
 import type { LocalDate } from '@/domain/localDate';
 import { findPreviousDate, type Reminder } from '@/domain/reminder';
 import { useDeviceState, useToday } from '@/hooks/useDeviceState';
@@ -35,39 +32,26 @@ export function ReminderRow({ reminder, date }: ReminderRowProps) {
   const tone = date === previousDate ? 'neutral' : 'primary';
   const isRepeating = reminder.repeat !== 'none';
   return (
-    <Touchable
+    <ListRow
+      leading={!hasLargeText && <DateTile date={date} tone={tone} />}
+      title={reminder.title}
+      caption={t('reminders.form.dateTime', {
+        date: formatDate(date, 'long'),
+        time: formatTime(reminder.time),
+      })}
       onPress={() => navigation.navigate('ReminderForm', { reminderId: reminder.id })}
-      style={styles.row}
     >
-      {!hasLargeText && <DateTile date={date} tone={tone} />}
-      <Column fill>
-        <Text variant="titleSmall">{reminder.title}</Text>
-        <Caption>
-          {t('reminders.form.dateTime', {
-            date: formatDate(date, 'long'),
-            time: formatTime(reminder.time),
-          })}
-        </Caption>
-        {isRepeating && previousDate !== null && (
-          <Caption>{t('reminders.lastDue', { date: formatDate(previousDate, 'medium') })}</Caption>
-        )}
-        <Row wrap gap="xs" style={styles.badges}>
-          <Badge tone={tone} label={formatDistance(today, date, t)} />
-          {isRepeating && <Badge tone="neutral" label={t(`reminders.repeat.${reminder.repeat}`)} />}
-        </Row>
-      </Column>
-      <Icon path={mdiChevronRight} color="textMuted" />
-    </Touchable>
+      {isRepeating && previousDate !== null && (
+        <Caption>{t('reminders.lastDue', { date: formatDate(previousDate, 'medium') })}</Caption>
+      )}
+      <Row wrap gap="xs" style={styles.badges}>
+        <Badge tone={tone} label={formatDistance(today, date, t)} />
+        {isRepeating && <Badge tone="neutral" label={t(`reminders.repeat.${reminder.repeat}`)} />}
+      </Row>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
   badges: { marginTop: spacing.xs },
 });
