@@ -1,10 +1,10 @@
 import * as v from '@badrap/valita';
 
 import { BLEEDING_PROFILES, FORECAST_WINDOW_COUNT, type Prediction } from '@/domain/prediction';
-import { DEVICE_TYPES } from '@/domain/profile';
 import { WINDOW_LENGTH_DAYS } from '@/domain/windows';
 
-import { createEnumSchema, localDateSchema, timestampSchema } from './primitives';
+import { createEnumSchema, timestampSchema } from './primitives';
+import { placementShape } from './profile';
 
 const dayCountSchema = v
   .number()
@@ -26,8 +26,7 @@ const estimateSchema = v
   );
 
 export const predictionSchema: v.Type<Prediction> = v.object({
-  placementDate: localDateSchema,
-  deviceType: createEnumSchema(DEVICE_TYPES),
+  ...placementShape,
   requestedAt: timestampSchema,
   algorithmVersion: v.string(),
   bleedingProfile: createEnumSchema(BLEEDING_PROFILES),

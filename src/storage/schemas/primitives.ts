@@ -12,7 +12,9 @@ export const timestampSchema = v
   .string()
   .assert((text) => !Number.isNaN(Date.parse(text)), 'expected an ISO 8601 instant');
 
-export function createEnumSchema<Value extends string>(values: readonly Value[]): v.Type<Value> {
+export function createEnumSchema<Value extends string | number>(
+  values: readonly Value[],
+): v.Type<Value> {
   return v.union(...values.map((value) => v.literal(value)));
 }
 

@@ -4,7 +4,7 @@ import { FEEDBACK_MAX_LENGTH, RATINGS } from '@/domain/feedback';
 import { CONSENT_KINDS, type Upload } from '@/domain/upload';
 
 import { createEnumSchema, createTextSchema, localDateSchema, timestampSchema } from './primitives';
-import { placementShape } from './study';
+import { placementShape } from './profile';
 
 const metadataSchema = v.object({
   id: v.string(),
@@ -16,7 +16,7 @@ export const uploadSchema: v.Type<Upload> = v.union(
   metadataSchema.extend({
     kind: v.literal('feedback'),
     textVersion: v.string(),
-    rating: v.union(...RATINGS.map((rating) => v.literal(rating))),
+    rating: createEnumSchema(RATINGS),
     text: createTextSchema(FEEDBACK_MAX_LENGTH),
   }),
   metadataSchema.extend({
