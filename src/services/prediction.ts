@@ -18,7 +18,7 @@ import type { UserContext } from './context';
 import type { UserSession } from './userSession';
 
 /** Change this whenever the text of the consent sheet changes its meaning. */
-const CONSENT_TEXT_VERSION = '2027-01';
+const PREDICTION_CONSENT_VERSION = '2027-01';
 
 type RequestStatus = PredictionResponse['status'];
 
@@ -80,7 +80,7 @@ export async function unlockPrediction(session: UserSession, consentId: string):
     id: consentId,
     kind: 'prediction',
     granted: true,
-    text_version: CONSENT_TEXT_VERSION,
+    text_version: PREDICTION_CONSENT_VERSION,
   });
   try {
     await sendPredictionRequest(session);
